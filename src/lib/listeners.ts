@@ -1,0 +1,12 @@
+export type Unsubscribe = () => void;
+
+export function createListeners<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    add: (listener: (value: Value) => void): Unsubscribe => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    tell: (value: Value) => listeners.forEach((listener) => listener(value)),
+  };
+}
