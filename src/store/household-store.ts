@@ -1,0 +1,97 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import {
+  PROFILE_DEFAULTS,
+  type Profile,
+  type ProfileChanges,
+  type WearerDetails,
+} from '@/lib/profile';
+import type { Services } from '@/services/services';
+import type { Database } from '@/services/storage/database';
+import { eraseEverything } from '@/services/storage/erase';
+import {
+  activateProfile,
+  deleteProfile,
+  insertProfile,
+  readHousehold,
+  updateProfile,
+  type Household,
+} from '@/services/storage/profiles';
+import type { MealLock } from './meal-lock';
+import type { SaveQueue } from './save-queue';
+import type { SensorStore } from './sensor-store';
+
+interface HouseholdStoreParts {
+  services: Services;
+  db: Database;
+  saving: SaveQueue;
+  sensor: SensorStore;
+  lock: MealLock;
+}
+
+export function findProfile(
+  household: Household,
+  id: string | null,
+): Profile | null {
+  return household.profiles.find((profile) => profile.id === id) ?? null;
+}
+
+export function activeProfile(household: Household): Profile | null {
+  return findProfile(household, household.activeProfileId);
+}
+
+/** The profiles on this phone. The state changes only once a write is stored. */
+export function createHouseholdStore(
+  { services, db, saving, sensor, lock }: HouseholdStoreParts,
+  saved: Household,
+) {
+  const store = createStore<Household>(() => saved);
+  // Two quick changes to one profile must not overwrite each other.
+  const turns = new Mutex();
+
+  function change(write: () => Promise<unknown>) {
+    return turns.runExclusive(async () => {
+      await write();
+      store.setState(await readHousehold(db));
+    });
+  }
+
+  const add = (details: WearerDetails) =>
+    change(() =>
+      insertProfile(db, {
+        ...PROFILE_DEFAULTS,
+        ...details,
+        id: services.newId(),
+        createdAt: services.clock.wallTime().utcMs,
+      }),
+    );
+
+  const edit = (id: string, changes: ProfileChanges) =>
+    change(async () => {
+      const profile = findProfile(store.getState(), id);
+      if (profile) await updateProfile(db, { ...profile, ...changes });
+    });
+
+  const activate = (id: string) =>
+    change(() => {
+      lock.refuseDuringMeal();
+      return activateProfile(db, id);
+    });
+
+  const remove = (id: string) =>
+    change(async () => {
+      lock.refuseDuringMealOf(id);
+      await deleteProfile(db, id);
+      saving.dropWritesOf(id);
+    });
+
+  const eraseAllData = () =>
+    change(async () => {
+      lock.refuseDuringMeal();
+      await eraseEverything(db);
+      for (const { id } of store.getState().profiles) saving.dropWritesOf(id);
+      await sensor.forget();
+    });
+
+  return { ...store, add, edit, activate, remove, eraseAllData };
+}

@@ -1,0 +1,46 @@
+import { RECONNECT_WINDOW_MS } from '@/lib/live-meal';
+import type { Services } from '@/services/services';
+
+export const CONNECT_TIMEOUT_MS = 15_000;
+const RETRY_GAP_MS = 500;
+
+/**
+ * Repeats `attempt`, one at a time, until it answers "done": for as long as the
+ * app is in front, and in the background for 60 s after a drop.
+ */
+export function createReconnector(
+  { clock, presence }: Pick<Services, 'clock' | 'presence'>,
+  attempt: (timeoutMs: number) => Promise<'done' | 'failed'>,
+) {
+  let windowEnd = 0;
+  let running = false;
+  let askedAgain = false;
+
+  async function run() {
+    // A drop or a radio change may overtake the attempt that is under way.
+    askedAgain = true;
+    if (running) return;
+
+    running = true;
+    while (askedAgain) {
+      askedAgain = false;
+      // A pending connect is all that can wake a locked iPhone, so it gets all
+      // the time that is left.
+      const left = windowEnd - clock.now();
+      const result = await attempt(left > 0 ? left : CONNECT_TIMEOUT_MS);
+      if (result === 'failed') {
+        await new Promise<void>((wake) => clock.after(RETRY_GAP_MS, wake));
+        askedAgain ||= presence.isInFront() || clock.now() < windowEnd;
+      }
+    }
+    running = false;
+  }
+
+  return {
+    start: () => void run(),
+    startAfterDrop() {
+      windowEnd = clock.now() + RECONNECT_WINDOW_MS;
+      void run();
+    },
+  };
+}
