@@ -1,0 +1,6 @@
+import { MealRoute } from '@/components/meal/meal-route';
+import { DetailPage } from '@/components/meal/detail-page';
+
+export default function MealDetailRoute() {
+  return <MealRoute page={DetailPage} />;
+}

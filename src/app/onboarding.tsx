@@ -1,0 +1,1 @@
+export { OnboardingPages as default } from '@/components/onboarding/onboarding-pages';

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useBackButton } from '@/hooks/navigation';
+import { SPACE } from '@/theme/space';
+import {
+  BluetoothDrawing,
+  ChargingDrawing,
+  TempleDrawing,
+} from '../drawings/sensor-drawings';
+import { WriteFailure } from '../failures';
+import { PageTitle } from '../headings';
+import { Page } from '../page';
+import { PillButton } from '../pill-button';
+import { useWearerForm, WearerFields } from '../profile/wearer-form';
+import { StepBar } from './step-bar';
+
+const LESSONS = [
+  {
+    drawing: ChargingDrawing,
+    above: 'Welcome to Chewell',
+    title: 'Charge your sensor',
+    below:
+      'It counts your chews and helps you eat slowly and gently. One charge lasts about 10 hours. For ages 6 and up.',
+  },
+  {
+    drawing: TempleDrawing,
+    title: 'Stick a fresh plate on your temple',
+    below:
+      'Bite gently and feel where the muscle moves. Choose clean, dry skin clear of hair. Each skin plate is for one meal.',
+  },
+  {
+    drawing: BluetoothDrawing,
+    title: 'Keep Bluetooth on',
+    below:
+      'Lay the phone beside you while you eat. Your meals stay on this phone, and nothing is sent anywhere.',
+  },
+];
+
+function Lesson({ drawing: Picture, ...words }: (typeof LESSONS)[number]) {
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <View style={[styles.picture, height >= 700 && styles.roomy]}>
+        <Picture size={height >= 700 ? 300 : height * 0.32} />
+      </View>
+      <PageTitle {...words} />
+    </>
+  );
+}
+
+export function OnboardingPages() {
+  const [step, setStep] = useState(0);
+  // Held here, so that typing survives a look back at the lessons.
+  const { control, saving } = useWearerForm(null);
+  const lesson = LESSONS[step];
+  const stepBack = step > 0 ? () => setStep(step - 1) : null;
+  useBackButton(stepBack);
+
+  const header = (
+    <StepBar step={step + 1} steps={LESSONS.length + 1} onBack={stepBack} />
+  );
+  if (lesson) {
+    return (
+      <Page
+        key={step}
+        header={header}
+        footer={
+          <PillButton label="Continue" onPress={() => setStep(step + 1)} />
+        }
+      >
+        <Lesson {...lesson} />
+      </Page>
+    );
+  }
+
+  const footer = (
+    <>
+      <WriteFailure attempt={saving} />
+      <PillButton label="Save profile" onPress={saving.submit} />
+    </>
+  );
+  return (
+    <Page header={header} footer={footer}>
+      <PageTitle
+        title="Who will wear it?"
+        below="Anyone aged 6 or older. You can add more people later."
+      />
+      <WearerFields control={control} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center' },
+  roomy: { paddingTop: 2 * SPACE.section, paddingBottom: SPACE.section },
+});

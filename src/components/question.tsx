@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { RADIUS, SPACE } from '@/theme/space';
+import { PillButton } from './pill-button';
+import { Words } from './words';
+
+interface QuestionProps {
+  title: string;
+  detail: string;
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+  onYes: () => void;
+  onNo: () => void;
+}
+
+/** A dialog, shown for as long as it is rendered. Back or a tap outside means no. */
+export function Question({
+  title,
+  detail,
+  yes,
+  no = 'Cancel',
+  destructive,
+  onYes,
+  onNo,
+}: QuestionProps) {
+  useAnnouncement(title);
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onNo} style={styles.dialog}>
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          contentContainerStyle={styles.content}
+        >
+          <Words variant="heading" role="heading">
+            {title}
+          </Words>
+          <Words tone="quiet" style={styles.detail}>
+            {detail}
+          </Words>
+          <PillButton
+            label={yes}
+            variant={destructive ? 'destructive' : 'solid'}
+            onPress={onYes}
+          />
+          <PillButton label={no} variant="outline" onPress={onNo} />
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    marginVertical: 0,
+    borderRadius: RADIUS.sheet,
+  },
+  content: { gap: SPACE.tight, padding: SPACE.section, paddingTop: 0 },
+  detail: { paddingBottom: SPACE.gap },
+});

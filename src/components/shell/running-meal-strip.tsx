@@ -1,0 +1,62 @@
+import Activity from 'lucide-react-native/icons/activity';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pause from 'lucide-react-native/icons/pause';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useLiveMeal } from '@/hooks/use-live-meal';
+import { formatCount, formatStopwatch } from '@/lib/format';
+import { progressOf, type LiveMeal } from '@/lib/live-meal';
+import { reconnectSecondsLeft } from '@/lib/live-readings';
+import { usePalette } from '@/theme/paper-theme';
+import { SIZE } from '@/theme/space';
+import { TABULAR } from '@/theme/type-scale';
+import { layout } from '../layout';
+import { Words } from '../words';
+
+function describe(meal: LiveMeal) {
+  const { status, activeSeconds } = progressOf(meal);
+  const figures = `${formatStopwatch(activeSeconds)} · ${formatCount(meal.tally.totalChews, 'chew')}`;
+  if (status === 'measuring') {
+    return {
+      tone: 'gentle',
+      icon: Activity,
+      state: 'Meal running',
+      figures,
+    } as const;
+  }
+  const secondsLeft = reconnectSecondsLeft(meal);
+  const state =
+    secondsLeft === null ? 'Meal paused' : `Reconnecting, ${secondsLeft} s`;
+  return { tone: 'firm', icon: Pause, state, figures } as const;
+}
+
+export function RunningMealStrip({ onPress }: { onPress: () => void }) {
+  const palette = usePalette();
+  const meal = useLiveMeal(describe);
+  if (!meal) return null;
+
+  const { tone, icon: Icon, state, figures } = meal;
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={`${state}. Open Measure`}
+      onPress={onPress}
+      style={{ backgroundColor: palette[tone].tint }}
+    >
+      <View style={[layout.column, layout.tightRow, styles.strip]}>
+        <Icon size={SIZE.icon} color={palette[tone].text} />
+        <View style={[layout.fill, layout.ends]}>
+          <Words variant="detailStrong" tone={tone} style={TABULAR}>
+            {state}
+          </Words>
+          <Words variant="detail" tone={tone} style={TABULAR}>
+            {figures}
+          </Words>
+        </View>
+        <ChevronRight size={SIZE.icon} color={palette[tone].text} />
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { minHeight: SIZE.tap } });

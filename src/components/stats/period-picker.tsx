@@ -1,0 +1,106 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useToday } from '@/hooks/use-stores';
+import { comparisonWords, periodTitle } from '@/lib/period-words';
+import {
+  includesDay,
+  PERIOD_KINDS,
+  periodAfter,
+  periodBefore,
+  type Period,
+  type PeriodKind,
+} from '@/lib/periods';
+import { usePalette } from '@/theme/paper-theme';
+import { RADIUS, SIZE, SPACE } from '@/theme/space';
+import { layout } from '../layout';
+import { RoundButton } from '../round-button';
+import { Words } from '../words';
+
+const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month' };
+
+interface KindSwitchProps {
+  value: PeriodKind;
+  onChange: (kind: PeriodKind) => void;
+}
+
+export function KindSwitch({ value, onChange }: KindSwitchProps) {
+  const { text, page, rule } = usePalette();
+  return (
+    <View role="tablist" style={[styles.switch, { borderColor: rule }]}>
+      {PERIOD_KINDS.map((kind) => (
+        <TouchableRipple
+          key={kind}
+          role="tab"
+          aria-label={KIND_NAMES[kind]}
+          aria-selected={kind === value}
+          borderless
+          onPress={() => onChange(kind)}
+          style={styles.segment}
+        >
+          <View
+            style={[
+              layout.centered,
+              styles.thumb,
+              { backgroundColor: kind === value ? text : page },
+            ]}
+          >
+            <Words
+              variant="detailStrong"
+              maxFontSizeMultiplier={1.8}
+              style={{ color: kind === value ? page : text }}
+            >
+              {KIND_NAMES[kind]}
+            </Words>
+          </View>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+}
+
+interface PeriodStepperProps {
+  period: Period;
+  onChange: (period: Period) => void;
+}
+
+export function PeriodStepper({ period, onChange }: PeriodStepperProps) {
+  const today = useToday();
+  return (
+    <View style={layout.tightRow}>
+      <RoundButton
+        icon={ChevronLeft}
+        label={`Previous ${period.kind}`}
+        tinted
+        onPress={() => onChange(periodBefore(period))}
+      />
+      <View accessible aria-live="polite" style={layout.fill}>
+        <Words variant="bodyStrong" centered>
+          {periodTitle(period, today)}
+        </Words>
+        <Words variant="detail" tone="quiet" centered>
+          {comparisonWords(period, today)}
+        </Words>
+      </View>
+      <RoundButton
+        icon={ChevronRight}
+        label={`Next ${period.kind}`}
+        tinted
+        disabled={includesDay(period, today)}
+        onPress={() => onChange(periodAfter(period))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { flexDirection: 'row', borderRadius: RADIUS.pill, borderWidth: 1 },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.tap,
+    padding: SPACE.hair,
+    borderRadius: RADIUS.pill,
+  },
+  thumb: { flexGrow: 1, borderRadius: RADIUS.pill },
+});

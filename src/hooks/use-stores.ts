@@ -1,0 +1,39 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { Services } from '@/services/services';
+import { activeProfile } from '@/store/household-store';
+import type { Stores } from '@/store/stores';
+
+export const StoresContext = createContext<{
+  stores: Stores;
+  services: Services;
+} | null>(null);
+
+function useProvided() {
+  const provided = use(StoresContext);
+  if (!provided) throw new Error('This component must be inside <Providers>');
+  return provided;
+}
+
+export function useStores() {
+  return useProvided().stores;
+}
+
+export function useServices() {
+  return useProvided().services;
+}
+
+export function useActiveProfile() {
+  return useStore(useStores().household, activeProfile);
+}
+
+export function useToday() {
+  return useStore(useStores().today, (now) => now.day);
+}
+
+export function useIsMealRunning() {
+  return useStore(
+    useStores().live,
+    ({ meal, starting }) => starting || meal !== null,
+  );
+}
