@@ -1,11 +1,14 @@
 import { localTime } from '@/lib/calendar';
 import type { MealType } from '@/lib/meal';
-import type { Profile } from '@/lib/profile';
 import type { Services } from '@/services/services';
 import type { Database } from '@/services/storage/database';
 import type { Stores } from '@/store/stores';
 import { nextChewGapMs } from '../simulator/chewing';
-import { storeSampleMeal, type SampleChew } from './sample-meals';
+import {
+  storeSampleMeals,
+  type SampleChew,
+  type SampleMeal,
+} from './sample-meals';
 
 const DAY_MS = 86_400_000;
 const SAMPLE_DAYS = 90;
@@ -51,7 +54,7 @@ export function believableChews(
     if (newMouthful) mouthful = usualStrength + between(-11, 11);
     const strong = Math.random() < usualStrength / 30_000;
     return {
-      gapMs: nextChewGapMs(Math.random) + (newMouthful ? 2500 : 0),
+      gapMs: nextChewGapMs() + (newMouthful ? 2500 : 0),
       strength: strong ? between(70, 88) : mouthful + between(-8, 8),
       pauseAfterMs:
         index === pauseAt ? Math.round(between(60_000, 300_000)) : 0,
@@ -60,12 +63,10 @@ export function believableChews(
 }
 
 /** Meals that grow a little longer and gentler over the months. */
-async function storeHistory(
+function* monthsOfMeals(
   services: Services,
-  db: Database,
-  profile: Profile,
   usualStrength: number,
-) {
+): Generator<SampleMeal> {
   const { utcMs, utcOffsetMinutes } = services.clock.wallTime();
   const midnight =
     utcMs - localTime(utcMs, utcOffsetMinutes).minuteOfDay * 60_000;
@@ -85,7 +86,7 @@ async function storeHistory(
         between(0.75, 1.05) *
         (1 + practice / 4) *
         (interrupted ? 0.3 : 1);
-      await storeSampleMeal(db, profile, {
+      yield {
         id: services.newId(),
         startedAt,
         utcOffsetMinutes,
@@ -97,7 +98,7 @@ async function storeHistory(
           Math.round(length * 60),
           usualStrength - 6 * practice + between(-3, 3),
         ),
-      });
+      };
     }
   }
 }
@@ -115,7 +116,7 @@ export async function loadSampleHousehold(
     await household.add({ ...details, warningLevel: 'medium' });
     const profile = household.getState().profiles.at(-1);
     if (!profile) throw new Error('The sample profile was not stored');
-    await storeHistory(services, db, profile, usualStrength);
+    await storeSampleMeals(db, profile, monthsOfMeals(services, usualStrength));
     await household.activate(profile.id);
   }
 }

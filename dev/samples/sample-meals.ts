@@ -13,7 +13,7 @@ import {
 } from '@/lib/meal';
 import type { Profile } from '@/lib/profile';
 import { RAW_PER_POINT } from '@/lib/strength';
-import type { Database } from '@/services/storage/database';
+import type { Database, Statement } from '@/services/storage/database';
 import {
   insertMeal,
   updateNotes,
@@ -54,8 +54,7 @@ function insertEvents(
   );
 }
 
-/** Plays a whole meal through the real rules at once, and stores it. */
-export async function storeSampleMeal(
+async function storeSampleMeal(
   db: Database,
   profile: Profile,
   sample: SampleMeal,
@@ -102,4 +101,20 @@ export async function storeSampleMeal(
     id,
     chews.filter((chew) => chew.warned),
   );
+}
+
+/** Plays whole meals through the real rules, and stores them in one transaction. */
+export async function storeSampleMeals(
+  db: Database,
+  profile: Profile,
+  samples: Iterable<SampleMeal>,
+) {
+  const statements: Statement[] = [];
+  const collector: Database = {
+    ...db,
+    run: (sql, values = []) => Promise.resolve(statements.push([sql, values])),
+  };
+  for (const sample of samples)
+    await storeSampleMeal(collector, profile, sample);
+  await db.transaction(statements);
 }

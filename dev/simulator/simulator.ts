@@ -73,9 +73,9 @@ export function createSimulator(clock: Clock, chewsByItself: boolean) {
   }
 
   function keepChewing() {
-    cancelNextChew = clock.after(nextChewGapMs(Math.random), () => {
+    cancelNextChew = clock.after(nextChewGapMs(), () => {
       keepChewing();
-      if (get().chewsByItself) sendChew(nextChewStrength(Math.random));
+      if (get().chewsByItself) sendChew(nextChewStrength());
     });
   }
 
