@@ -83,7 +83,7 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACE.hair },
+  header: { paddingTop: SPACE.tight, paddingBottom: SPACE.hair },
   content: { flexGrow: 1, paddingBottom: SPACE.tight },
   underNothing: { paddingTop: SPACE.inset },
   footer: {

@@ -1,7 +1,9 @@
 import type { Pause } from './meal-time';
 
-/** About one point for every two or three pixels of a phone's width. */
-const BUCKETS = 120;
+/** About one point for every three pixels of a phone's width. */
+const BUCKETS = 96;
+/** A line across a longer silence would show chews that never were. */
+const SILENCE = { ms: 5000, buckets: 4 };
 
 export interface LinePoint {
   t: number;
@@ -10,8 +12,7 @@ export interface LinePoint {
 }
 
 /** Keeps each time bucket's strongest chew, so that no peak is lost. */
-function thin(chews: readonly LinePoint[], spanMs: number): LinePoint[] {
-  const bucketMs = Math.max(1, spanMs / BUCKETS);
+function thin(chews: readonly LinePoint[], bucketMs: number): LinePoint[] {
   const peaks = new Map<number, LinePoint>();
   for (const chew of chews) {
     const bucket = Math.floor(chew.t / bucketMs);
@@ -22,18 +23,23 @@ function thin(chews: readonly LinePoint[], spanMs: number): LinePoint[] {
   return [...peaks.values()];
 }
 
-/** The unbroken stretches of a line over `spanMs`. Each pause starts a new one. */
+/** The unbroken stretches of a line over `spanMs`. Pauses and silences part them. */
 export function strengthLine(
   chews: readonly LinePoint[],
   pauses: readonly Pause[],
   spanMs: number,
 ): LinePoint[][] {
-  const stretches = new Map<number, LinePoint[]>();
-  for (const point of thin(chews, spanMs)) {
-    const pausesBefore = pauses.filter((pause) => pause.from < point.t).length;
-    const stretch = stretches.get(pausesBefore) ?? [];
-    stretch.push(point);
-    stretches.set(pausesBefore, stretch);
+  const bucketMs = Math.max(1, spanMs / BUCKETS);
+  const longestGap = Math.max(SILENCE.ms, SILENCE.buckets * bucketMs);
+  const areJoined = (a: LinePoint, b: LinePoint) =>
+    b.t - a.t <= longestGap &&
+    !pauses.some(({ from }) => a.t <= from && from < b.t);
+
+  const stretches: LinePoint[][] = [];
+  for (const point of thin(chews, bucketMs)) {
+    const previous = stretches.at(-1)?.at(-1);
+    if (previous && areJoined(previous, point)) stretches.at(-1)?.push(point);
+    else stretches.push([point]);
   }
-  return [...stretches.values()];
+  return stretches;
 }

@@ -49,20 +49,18 @@ function sumOf(figures: ZoneFigures): number {
   return figures.gentle + figures.firm + figures.tooStrong;
 }
 
-/** Whole percentages that add up to 100, by the largest remainder. */
+/** Whole percentages that add up to 100. A zone with any chews never reads 0. */
 export function zoneShares(counts: ZoneFigures): ZoneFigures | null {
   const total = sumOf(counts);
   if (total === 0) return null;
 
   const shares = { ...counts };
-  for (const zone of ZONES) {
-    shares[zone] = Math.floor((counts[zone] * 100) / total);
+  for (const zone of ZONES.filter((name) => counts[name] > 0)) {
+    shares[zone] = Math.max(1, Math.round((counts[zone] * 100) / total));
   }
-  const remainder = (zone: Zone) => (counts[zone] * 100) % total;
-  const roundedUp = [...ZONES]
-    .sort((a, b) => remainder(b) - remainder(a))
-    .slice(0, 100 - sumOf(shares));
-  for (const zone of roundedUp) shares[zone] += 1;
+  // Rounding is least noticed in the largest share.
+  const largest = ZONES.reduce((a, b) => (counts[b] > counts[a] ? b : a));
+  shares[largest] += 100 - sumOf(shares);
   return shares;
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { MARKS_ONLY } from './marks-only';
+import { HEADROOM, MARKS_ONLY } from './marks-only';
 import type { PlotSize } from './plot';
 
 const WIDEST_BAR = 36;
@@ -15,11 +15,12 @@ interface BarsProps extends PlotSize {
 export function Bars({ values, top, color, width, height }: BarsProps) {
   const share = width / values.length;
   const barWidth = Math.min(WIDEST_BAR, share * 0.62);
+  const gap = share - barWidth;
   const radius = Math.min(6, barWidth / 2);
   // A sliver tells a real 0 from a day without meals.
   const sliver = (2 / height) * top;
   return (
-    <View style={styles.marks}>
+    <View style={[styles.marks, { left: gap / 2 }]}>
       <BarChart
         {...MARKS_ONLY}
         data={values.map((value) =>
@@ -27,12 +28,12 @@ export function Bars({ values, top, color, width, height }: BarsProps) {
             ? { value: 0, frontColor: 'transparent' }
             : { value: Math.max(value, sliver), frontColor: color },
         )}
-        width={width}
+        width={width - gap / 2}
         height={height}
         maxValue={top}
         barWidth={barWidth}
-        spacing={share - barWidth}
-        initialSpacing={(share - barWidth) / 2}
+        spacing={gap}
+
         barBorderTopLeftRadius={radius}
         barBorderTopRightRadius={radius}
         disablePress
@@ -42,5 +43,5 @@ export function Bars({ values, top, color, width, height }: BarsProps) {
 }
 
 const styles = StyleSheet.create({
-  marks: { position: 'absolute', top: -10, left: 0, right: 0 },
+  marks: { position: 'absolute', top: -HEADROOM, right: 0 },
 });

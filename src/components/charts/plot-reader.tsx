@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   },
   bubbleLine: {
     flexDirection: 'row',
-    marginTop: -SPACE.gap,
+    marginTop: -SPACE.tight,
     marginHorizontal: -SPACE.gap,
   },
   bubble: {

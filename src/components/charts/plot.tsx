@@ -56,7 +56,7 @@ export function Plot({
   const at = (value: number) =>
     ({ top: `${100 - (value / top) * 100}%` }) as const;
   const crowdsTarget = (tick: number) =>
-    target !== undefined && Math.abs(tick - target.value) / top < 0.12;
+    target !== undefined && Math.abs(tick - target.value) / top < 0.13;
 
   return (
     <View

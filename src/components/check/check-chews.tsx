@@ -47,10 +47,16 @@ export function CheckChews({ raws }: { raws: number[] }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACE.hair },
+  columns: {
+    flexGrow: 1,
+    minHeight: 140,
+    maxHeight: 300,
+    flexDirection: 'row',
+    gap: SPACE.hair,
+  },
   column: { flex: 1, gap: SPACE.hair },
   tube: {
-    height: 132,
+    flex: 1,
     justifyContent: 'flex-end',
     borderRadius: 10,
     overflow: 'hidden',

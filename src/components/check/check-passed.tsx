@@ -63,7 +63,7 @@ export function CheckPassed({ profile, raws, signal }: CheckPassedProps) {
         detail={
           warnsOften
             ? 'Even on High, warnings will be frequent. Moving the plate a little may lower the readings.'
-            : `It warns from ${THRESHOLDS[level]}, well above your usual chew.`
+            : `This warning level starts at ${THRESHOLDS[level]}, well above your usual chew.`
         }
       />
       <CheckChews raws={raws} />

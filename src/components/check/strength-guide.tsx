@@ -1,14 +1,13 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import Gauge from 'lucide-react-native/icons/gauge';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
 import { WARNING_LEVELS, zoneRanges } from '@/lib/strength';
 import { BackBar } from '../back-bar';
 import { DiscRow } from '../disc-row';
 import { Group, PageTitle } from '../headings';
-import { layout } from '../layout';
 import { Page } from '../page';
-import { LEVEL_LABELS, ZONE_NAMES } from '../strength-words';
+import { levelRow } from '../profile/level-picker';
+import { ZONE_NAMES } from '../strength-words';
 import { Words } from '../words';
 
 export function StrengthGuide({ threshold }: { threshold: number }) {
@@ -40,11 +39,9 @@ export function StrengthGuide({ threshold }: { threshold: number }) {
         />
       </Group>
       <Group label="Warning levels">
-        <View style={layout.tightStack}>
-          {WARNING_LEVELS.map((level) => (
-            <Words key={level}>{LEVEL_LABELS[level]}</Words>
-          ))}
-        </View>
+        {WARNING_LEVELS.map((level) => (
+          <DiscRow key={level} {...levelRow(level)} />
+        ))}
       </Group>
       <Group label="Your number is your own">
         <Words>

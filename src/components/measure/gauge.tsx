@@ -89,7 +89,7 @@ export function Gauge({ strength, threshold, size }: GaugeProps) {
       >
         <View style={[styles.knob, knobColors]} />
       </Animated.View>
-      <View style={[styles.reading, { top: size / 2 - 38 }]}>
+      <View style={[styles.reading, { top: size / 2 - 44 }]}>
         <Words
           variant="largeFigure"
           tone={zone ? undefined : 'quiet'}

@@ -4,10 +4,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useStore } from 'zustand';
 import { useStores } from '@/hooks/use-stores';
 import { ALERT_WORDS } from '@/store/alert-store';
-import { sensorObstacle } from '@/store/sensor-obstacle';
 import { Banner } from '../banner';
 import { NOT_SAVED_YET } from './meal-messages';
-import { ObstacleBanner } from './obstacle-banner';
 
 const REFUSALS = {
   start: {
@@ -53,10 +51,9 @@ function Interruption() {
   );
 }
 
-/** All that Measure has to say between meals. */
+/** What went wrong with the last meal or command. */
 export function IdleBanners() {
   const { sensor, saving } = useStores();
-  const obstacle = useStore(sensor, sensorObstacle);
   const refused = useStore(sensor, (state) => state.refused);
   const { failing } = useStore(saving);
   return (
@@ -72,7 +69,6 @@ export function IdleBanners() {
       {refused && (
         <Banner tone="tooStrong" icon={CircleAlert} {...REFUSALS[refused]} />
       )}
-      {obstacle && <ObstacleBanner obstacle={obstacle} />}
     </>
   );
 }

@@ -24,6 +24,7 @@ import { PicturedMessage } from '../pictured-message';
 import { IdleBanners } from './idle-banners';
 import { MeasureButton } from './measure-button';
 import { MeasureHeader } from './measure-header';
+import { ObstacleBanner } from './obstacle-banner';
 import { PlateReminder } from './plate-reminder';
 
 function LastMeal({ profileId }: { profileId: string }) {
@@ -63,7 +64,8 @@ function NotificationOffer() {
 
 export function IdlePage() {
   const profile = useActiveProfile();
-  const ready = useStore(useStores().sensor, sensorObstacle) === null;
+  const obstacle = useStore(useStores().sensor, sensorObstacle);
+  const ready = obstacle === null;
 
   if (!profile) {
     return (
@@ -89,6 +91,7 @@ export function IdlePage() {
       <View style={styles.stage}>
         <MeasureButton profile={profile} />
       </View>
+      {obstacle && <ObstacleBanner obstacle={obstacle} />}
       <PlateReminder />
       <View>
         {ready && <NotificationOffer />}

@@ -17,7 +17,7 @@ export function MeasureButton({ profile }: { profile: Profile }) {
   const blocked = useStore(sensor, sensorObstacle) !== null;
   const starting = useStore(live, (state) => state.starting);
 
-  const size = fontScale <= 1 && (height < 700 || blocked) ? 150 : 196;
+  const size = fontScale <= 1 && height < 700 ? 150 : 196;
   const { halo, face, color } = blocked
     ? {
         halo: palette.quiet.tint,

@@ -89,10 +89,10 @@ export function PairingPage() {
           title="Find your sensor"
           below="The phone reaches it over Bluetooth."
         />
-        <ObstacleBanner obstacle={radio} />
-        <View style={[layout.grow, layout.centered]}>
+        <View style={layout.centered}>
           <BluetoothDrawing size={size} />
         </View>
+        <ObstacleBanner obstacle={radio} />
       </Page>
     );
   }

@@ -2,11 +2,21 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellMinus from 'lucide-react-native/icons/bell-minus';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { View } from 'react-native';
-import { WARNING_LEVELS, type WarningLevel } from '@/lib/strength';
+import { THRESHOLDS, WARNING_LEVELS, type WarningLevel } from '@/lib/strength';
 import { RadioRow } from '../disc-row';
-import { LEVEL_LABELS } from '../strength-words';
+import { LEVEL_NAMES } from '../strength-words';
 
-const ICONS = { low: BellRing, medium: Bell, high: BellMinus };
+// People read "Low" as "few warnings", and it is the opposite.
+const EFFECTS = {
+  low: { icon: BellRing, detail: 'The most warnings' },
+  medium: { icon: Bell, detail: 'In between' },
+  high: { icon: BellMinus, detail: 'The fewest warnings' },
+};
+
+export function levelRow(level: WarningLevel) {
+  const title = `${LEVEL_NAMES[level]}: warns from ${THRESHOLDS[level]}`;
+  return { title, ...EFFECTS[level] };
+}
 
 interface LevelPickerProps {
   value: WarningLevel;
@@ -19,8 +29,7 @@ export function LevelPicker({ value, onChange }: LevelPickerProps) {
       {WARNING_LEVELS.map((level) => (
         <RadioRow
           key={level}
-          icon={ICONS[level]}
-          title={LEVEL_LABELS[level]}
+          {...levelRow(level)}
           checked={level === value}
           onPress={() => onChange(level)}
         />

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { ALERT_WORDS, type Warning } from '@/store/alert-store';
+import { usePalette } from '@/theme/paper-theme';
 import { SPACE } from '@/theme/space';
 import { Banner } from '../banner';
 import { layout } from '../layout';
@@ -20,6 +21,7 @@ function spoken(warning: Warning, showing: Warning[]) {
 export function WarningOverlay() {
   const { showing } = useStore(useStores().alerts);
   const { top } = useSafeAreaInsets();
+  const floating = { boxShadow: `0 4px 20px ${usePalette().scrim}` };
   const onMeasure = usePathname() === '/';
   useAnnouncement(spoken('strongChew', showing));
   useAnnouncement(spoken('lowBattery', showing));
@@ -36,7 +38,11 @@ export function WarningOverlay() {
         ]}
       >
         {showing.map((warning) => (
-          <Banner key={warning} {...WARNING_BANNERS[warning]} />
+          <Banner
+            key={warning}
+            {...WARNING_BANNERS[warning]}
+            style={floating}
+          />
         ))}
       </View>
     </Portal>
