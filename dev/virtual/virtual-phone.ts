@@ -77,7 +77,10 @@ export async function createVirtualPhone(standIns: Partial<Services> = {}) {
 }
 
 /** Does what onboarding does: a default profile and a paired sensor. */
-export async function setUpWearer(app: Stores, name = 'Mia'): Promise<Profile> {
+export async function setUpWearer(
+  app: Stores,
+  name = 'Wearer',
+): Promise<Profile> {
   await app.household.add({
     name,
     birthYear: null,

@@ -1,9 +1,10 @@
 import type * as ExpoNotifications from 'expo-notifications';
-import { AndroidImportance, PermissionStatus } from 'expo-notifications';
 import type { NotificationAccess, Notifier } from '../notifier';
 
 type NotificationSystem = Pick<
   typeof ExpoNotifications,
+  | 'AndroidImportance'
+  | 'PermissionStatus'
   | 'getPermissionsAsync'
   | 'requestPermissionsAsync'
   | 'scheduleNotificationAsync'
@@ -17,31 +18,30 @@ const WARNING_ID = 'meal-warning';
 const VIBRATING_CHANNEL = 'warnings';
 const QUIET_CHANNEL = 'quiet-warnings';
 
-function accessOf({
-  status,
-  canAskAgain,
-}: ExpoNotifications.NotificationPermissionsStatus): NotificationAccess {
-  if (status === PermissionStatus.GRANTED) return 'allowed';
-  // Android reports "denied" even before it has asked.
-  return canAskAgain ? 'askable' : 'blocked';
-}
-
 export function createPhoneNotifier(
   system: NotificationSystem,
   platform: string,
 ): Notifier {
+  function accessOf(
+    answer: ExpoNotifications.NotificationPermissionsStatus,
+  ): NotificationAccess {
+    if (answer.status === system.PermissionStatus.GRANTED) return 'allowed';
+    // Android reports "denied" even before it has asked.
+    return answer.canAskAgain ? 'askable' : 'blocked';
+  }
+
   async function makeChannels() {
     if (platform !== 'android') return;
     await system.setNotificationChannelAsync(VIBRATING_CHANNEL, {
       name: 'Warnings',
-      importance: AndroidImportance.HIGH,
+      importance: system.AndroidImportance.HIGH,
       sound: null,
       enableVibrate: true,
       vibrationPattern: [0, 250, 150, 250],
     });
     await system.setNotificationChannelAsync(QUIET_CHANNEL, {
       name: 'Warnings without vibration',
-      importance: AndroidImportance.HIGH,
+      importance: system.AndroidImportance.HIGH,
       sound: null,
       enableVibrate: false,
     });
