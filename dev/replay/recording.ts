@@ -32,15 +32,17 @@ function readEvent(row: Row, text: string): RecordedEvent['event'] {
   return Buffer.from(text.replace(/0x|[\s:-]/gi, ''), 'hex');
 }
 
-function readRow(row: Row, earliest: number): RecordedEvent {
-  const [time = '', event, ...extra] = row.record;
-  if (event === undefined || extra.some(Boolean)) {
+function readRow(row: Row, columns: string[], earliest: number): RecordedEvent {
+  const time = row.record[columns.indexOf('t_ms')];
+  const event = row.record[columns.indexOf('event')];
+  const overflows = row.record.slice(columns.length).some(Boolean);
+  if (time === undefined || event === undefined || overflows) {
     fail(
       row,
       `expected a time and an event, but found "${row.record.join(',')}"`,
     );
   }
-  if (!/^\d+$/.test(time)) {
+  if (!/^\d+(\.0)?$/.test(time)) {
     fail(row, `the time "${time}" is not a whole number of milliseconds`);
   }
   const t = Number(time);
@@ -59,10 +61,13 @@ export function parseRecording(csv: Buffer | string): RecordedEvent[] {
     skip_records_with_empty_values: true,
   }) as unknown as Row[];
 
-  if (header?.record.filter(Boolean).join().toLowerCase() !== 't_ms,event') {
+  const columns = header?.record.map((name) => name.toLowerCase()) ?? [];
+  if (!columns.includes('t_ms') || !columns.includes('event')) {
     fail(header, 'expected the header "t_ms,event"');
   }
   const events: RecordedEvent[] = [];
-  for (const row of rows) events.push(readRow(row, events.at(-1)?.t ?? 0));
+  for (const row of rows) {
+    events.push(readRow(row, columns, events.at(-1)?.t ?? 0));
+  }
   return events;
 }

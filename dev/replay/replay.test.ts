@@ -46,6 +46,7 @@ test.each([
   ],
   ['semicolons and quotes', `"t_ms";"event"\n"800";"${CHEW}"`],
   ['spaced, upper-case bytes', 'T_MS, Event\n 800 , 01 02 01 4C 1D 00 00 00'],
+  ['other columns, in another order', `event,rssi,t_ms\n${CHEW},-60,800.0`],
   ['a 0x prefix', `t_ms,event\n800,0x${CHEW}`],
 ])('a file with %s reads the same', (_, csv) => {
   expect(parseRecording(csv)).toEqual([

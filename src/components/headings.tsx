@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextRoom } from '@/hooks/use-text-room';
 import { SPACE } from '@/theme/space';
 import { TABULAR } from '@/theme/type-scale';
 import { layout } from './layout';
@@ -12,6 +13,7 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, above, below }: PageTitleProps) {
+  const { narrow } = useTextRoom();
   return (
     <View style={styles.title}>
       {above !== undefined && (
@@ -19,7 +21,7 @@ export function PageTitle({ title, above, below }: PageTitleProps) {
           {above}
         </Words>
       )}
-      <Words variant="title" role="heading">
+      <Words variant={narrow ? 'narrowTitle' : 'title'} role="heading">
         {title}
       </Words>
       {below !== undefined && <Words tone="quiet">{below}</Words>}

@@ -9,7 +9,7 @@ import { lastStoredMoment } from '@/lib/meal-time';
 import type { Database } from '@/services/storage/database';
 import { readAbandonedMeal } from '@/services/storage/meal-reads';
 import {
-  insertChew,
+  insertChews,
   insertMeal,
   updateOutcome,
   updateProgress,
@@ -29,13 +29,31 @@ export function createMealRecorder(
 ) {
   let stored: MealProgress | null = null;
 
-  function recordStart(meal: LiveMeal) {
-    stored = progressOf(meal);
-    saving.add(meal.setup.profileId, () => insertMeal(db, meal.setup));
+  /** The chews of the last write in the queue, until that write starts. */
+  let batch: LiveChew[] | null = null;
+
+  function enqueue(profileId: string, write: () => Promise<unknown>) {
+    batch = null;
+    saving.add(profileId, write);
   }
 
+  function recordStart(meal: LiveMeal) {
+    stored = progressOf(meal);
+    enqueue(meal.setup.profileId, () => insertMeal(db, meal.setup));
+  }
+
+  /** A chew is written at once. Only those that have to wait share a commit. */
   function recordChew({ id, profileId }: MealSetup, chew: LiveChew) {
-    saving.add(profileId, () => insertChew(db, id, chew));
+    if (batch) {
+      batch.push(chew);
+      return;
+    }
+    const chews = [chew];
+    batch = chews;
+    saving.add(profileId, () => {
+      if (batch === chews) batch = null;
+      return insertChews(db, id, chews);
+    });
   }
 
   function recordProgressIfDue(meal: LiveMeal) {
@@ -46,7 +64,7 @@ export function createMealRecorder(
     if (!due) return;
     stored = progress;
     const { id, profileId } = meal.setup;
-    saving.add(profileId, () => updateProgress(db, id, progress));
+    enqueue(profileId, () => updateProgress(db, id, progress));
   }
 
   function recordEnd(
@@ -54,7 +72,7 @@ export function createMealRecorder(
     outcome: MealOutcome,
     cause: EndedMeal['cause'],
   ) {
-    saving.add(profileId, async () => {
+    enqueue(profileId, async () => {
       await updateOutcome(db, id, outcome);
       log.noteEnded({ id, profileId, cause });
     });

@@ -22,6 +22,7 @@ export const TYPE_SCALE = {
   liveFigure: { ...face(BOLD, 28, 34, -0.4), ...TABULAR },
   figure: { ...face(BOLD, 22, 28), ...TABULAR },
   title: face(BOLD, 32, 36, -0.6),
+  narrowTitle: face(BOLD, 28, 32, -0.5),
   heading: face(BOLD, 22, 28, -0.2),
   button: face(SEMIBOLD, 17, 24),
   body: face(REGULAR, 16, 24),
@@ -39,5 +40,5 @@ export const MOST_GROWTH = 2;
 export const GROWTH_LIMITS: Partial<Record<TypeVariant, number>> = {
   count: 1.2,
   largeFigure: 1.3,
-  title: 1.5,
+  narrowTitle: 1.7,
 };

@@ -36,6 +36,16 @@ describe('counting', () => {
     expect(phone.rows('chew_events')).toHaveLength(300);
   });
 
+  test('a burst costs two commits: its first chew, and the rest', async () => {
+    const run = jest.spyOn(phone.app.db, 'run');
+    const transaction = jest.spyOn(phone.app.db, 'transaction');
+    phone.sensor.sendChews(300, 40);
+    await settle();
+
+    expect(run).toHaveBeenCalledTimes(1);
+    expect(transaction).toHaveBeenCalledTimes(1);
+  });
+
   test('an unreadable packet does not use up its seq', async () => {
     phone.sendPacket(7, 101);
     phone.sendPacket(7, 40);

@@ -2,6 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useLiveMeal } from '@/hooks/use-live-meal';
 import { useStores } from '@/hooks/use-stores';
+import { useTextRoom } from '@/hooks/use-text-room';
 import { SPACE } from '@/theme/space';
 import { Page } from '../page';
 import { ButtonRow, PillButton } from '../pill-button';
@@ -27,6 +28,8 @@ function MealButtons() {
 
 /** Each part follows its own slice of the meal, so a tick redraws only what changed. */
 export function LiveMealPage() {
+  // Where not all of it fits, the line is what goes below the fold.
+  const { short: scrolls } = useTextRoom();
   return (
     <Page
       inTabs
@@ -36,8 +39,9 @@ export function LiveMealPage() {
     >
       <CountAndGauge />
       <MessageSlot />
+      {scrolls && <TimeAndPace />}
       <LiveLine />
-      <TimeAndPace />
+      {!scrolls && <TimeAndPace />}
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import Utensils from 'lucide-react-native/icons/utensils';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useStores } from '@/hooks/use-stores';
+import { useTextRoom } from '@/hooks/use-text-room';
 import type { Profile } from '@/lib/profile';
 import { sensorObstacle } from '@/store/sensor-obstacle';
 import { usePalette } from '@/theme/paper-theme';
@@ -13,11 +14,11 @@ import { Words } from '../words';
 export function MeasureButton({ profile }: { profile: Profile }) {
   const palette = usePalette();
   const { live, sensor } = useStores();
-  const { height, fontScale } = useWindowDimensions();
+  const { short, fontScale } = useTextRoom();
   const blocked = useStore(sensor, sensorObstacle) !== null;
   const starting = useStore(live, (state) => state.starting);
 
-  const size = fontScale <= 1 && height < 700 ? 150 : 196;
+  const size = short && fontScale <= 1 ? 150 : 196;
   const { halo, face, color } = blocked
     ? {
         halo: palette.quiet.tint,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '@/hooks/navigation';
+import { useTextRoom } from '@/hooks/use-text-room';
 import { SPACE } from '@/theme/space';
 import {
   BluetoothDrawing,
@@ -37,11 +38,11 @@ const LESSONS = [
 ];
 
 function Lesson({ drawing: Picture, ...words }: (typeof LESSONS)[number]) {
-  const { height } = useWindowDimensions();
+  const { short } = useTextRoom();
   return (
     <>
-      <View style={[styles.picture, height >= 700 && styles.roomy]}>
-        <Picture size={height >= 700 ? 300 : height * 0.32} />
+      <View style={[styles.picture, !short && styles.roomy]}>
+        <Picture size={short ? 190 : 300} />
       </View>
       <PageTitle {...words} />
     </>

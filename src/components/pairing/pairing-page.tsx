@@ -3,10 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Power from 'lucide-react-native/icons/power';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { goToMeasure, useGoBack } from '@/hooks/navigation';
 import { useStores } from '@/hooks/use-stores';
+import { useTextRoom } from '@/hooks/use-text-room';
 import { formatCount } from '@/lib/format';
 import { SCAN_SECONDS } from '@/store/pairing-store';
 import { BackBar } from '../back-bar';
@@ -64,7 +65,7 @@ export function PairingPage() {
   const { pairing, sensor } = useStores();
   const { scan, secondsLeft, nearby, connectingTo, fault } = useStore(pairing);
   const { radio, connection } = useStore(sensor);
-  const size = useWindowDimensions().height >= 700 ? 236 : 130;
+  const size = useTextRoom().short ? 130 : 236;
   const goBack = useGoBack();
 
   useEffect(() => {

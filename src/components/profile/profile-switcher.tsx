@@ -13,6 +13,7 @@ import {
   useIsMealRunning,
   useStores,
 } from '@/hooks/use-stores';
+import { useTextRoom } from '@/hooks/use-text-room';
 import { usePalette } from '@/theme/paper-theme';
 import { RADIUS, SIZE, SPACE } from '@/theme/space';
 import { Banner } from '../banner';
@@ -67,13 +68,31 @@ function ProfileSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
+function Initial({ name }: { name: string }) {
+  const { gentle } = usePalette();
+  const [letter] = Array.from(name.toUpperCase());
+  return (
+    <View
+      style={[
+        layout.centered,
+        styles.initial,
+        { backgroundColor: gentle.tint },
+      ]}
+    >
+      <Words variant="bodyStrong" tone="gentle" maxFontSizeMultiplier={1}>
+        {letter}
+      </Words>
+    </View>
+  );
+}
+
 export function ProfileSwitcher() {
+  const { narrow } = useTextRoom();
   const palette = usePalette();
   const profile = useActiveProfile();
   const [open, setOpen] = useState(false);
   if (!profile) return null;
 
-  const [initial] = Array.from(profile.name.toUpperCase());
   return (
     <>
       <TouchableRipple
@@ -84,21 +103,13 @@ export function ProfileSwitcher() {
         style={[styles.pill, { borderColor: palette.rule }]}
       >
         <View style={layout.tightRow}>
-          <View
-            style={[
-              layout.centered,
-              styles.initial,
-              { backgroundColor: palette.gentle.tint },
-            ]}
-          >
-            <Words variant="bodyStrong" tone="gentle" maxFontSizeMultiplier={1}>
-              {initial}
-            </Words>
-          </View>
+          {!narrow && <Initial name={profile.name} />}
           <Words variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
             {profile.name}
           </Words>
-          <ChevronDown size={18} color={palette.text} />
+          <View>
+            <ChevronDown size={18} color={palette.text} />
+          </View>
         </View>
       </TouchableRipple>
       {open && <ProfileSheet onClose={() => setOpen(false)} />}
@@ -111,10 +122,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZE.tap,
     justifyContent: 'center',
-    paddingLeft: 7,
-    paddingRight: SPACE.gap,
+    paddingHorizontal: SPACE.gap,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  initial: { width: 32, height: 32, borderRadius: RADIUS.pill },
+  initial: { marginLeft: -5, width: 32, height: 32, borderRadius: RADIUS.pill },
 });

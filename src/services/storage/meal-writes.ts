@@ -1,13 +1,13 @@
 // A write can take effect and still report a failure, so each of these is safe
 // to repeat.
+import type { LiveChew } from '@/lib/live-meal';
 import type {
-  MealEvent,
   MealNotes,
   MealOutcome,
   MealProgress,
   MealSetup,
 } from '@/lib/meal';
-import type { Database } from './database';
+import type { Database, Statement } from './database';
 
 export function insertMeal(db: Database, setup: MealSetup) {
   return db.run(
@@ -34,17 +34,22 @@ const INSERT_CHEW = `INSERT INTO chew_events (mealId, id, t, strength)
 const INSERT_WARNING = `INSERT INTO warning_events (mealId, id, t, strength)
   VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING`;
 
-export function insertChew(
+/** A chew and its warning are stored together, or not at all. */
+export function insertChews(
   db: Database,
   mealId: string,
-  chew: MealEvent & { warned: boolean },
+  chews: readonly LiveChew[],
 ) {
-  const values = [mealId, chew.id, chew.t, chew.strength];
-  if (!chew.warned) return db.run(INSERT_CHEW, values);
-  return db.transaction([
-    [INSERT_CHEW, values],
-    [INSERT_WARNING, values],
-  ]);
+  const statements: Statement[] = [];
+  for (const { id, t, strength, warned } of chews) {
+    const values = [mealId, id, t, strength];
+    statements.push([INSERT_CHEW, values]);
+    if (warned) statements.push([INSERT_WARNING, values]);
+  }
+  const [first] = statements;
+  return first && statements.length === 1
+    ? db.run(...first)
+    : db.transaction(statements);
 }
 
 export function updateProgress(
