@@ -53,8 +53,11 @@ async function eatAMeal({
   await flip('Automatic chewing');
   await press('Measure');
   await see('End meal');
-  await sendChews(30, 40);
-  await letPass(30);
+  for (const strength of [38, 46, 41, 57, 35, 44]) {
+    await sendChews(5, strength);
+    await letPass(1);
+  }
+  await letPass(10);
   await sendChews(1, 75);
   await see('That chew was too strong');
   await seeFigure('31 chews, 1 warning');

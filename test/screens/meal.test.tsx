@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { LineChart } from 'react-native-gifted-charts';
+import { Path } from 'react-native-svg';
 import { measuringPhone, pairedPhone } from '../phone';
 import { button, happen, layOutCharts, openApp, press, type } from '../render';
 
@@ -150,6 +151,15 @@ describe('Meal Detail', () => {
     expect(
       screen.getByLabelText('Average strength: no value'),
     ).toHaveTextContent(/–/);
+  });
+
+  test('hands the phone only valid SVG paths, since Android crashes on any other', async () => {
+    await openMeal({ chews: 30 });
+
+    const paths = within(screen.getByTestId('plot')).UNSAFE_getAllByType(Path);
+    expect(paths.map((path) => path.props.d).join(' ')).toMatch(
+      /^[ML\d\s.e-]+$/,
+    );
   });
 
   test('shows the value on a tap', async () => {

@@ -4,6 +4,7 @@ import {
   type lineDataItem,
   type LineSegment,
 } from 'react-native-gifted-charts';
+import Svg, { Path } from 'react-native-svg';
 import { MAX_STRENGTH } from '@/lib/strength';
 import type { LinePoint } from '@/lib/strength-line';
 import { usePalette } from '@/theme/paper-theme';
@@ -15,51 +16,66 @@ const DOT_RADIUS = 4;
 const BLEED = DOT_RADIUS + 2;
 const noLabel = () => null;
 
-interface LineMarksProps extends PlotSize {
+interface MarksProps extends PlotSize {
   line: LinePoint[][];
   xOf: (t: number) => number;
 }
 
-/**
- * The library draws one unbroken line and fills under all of it. So between two
- * stretches ours runs along the ground, unstroked.
- */
-export function LineMarks({ line, xOf, width, height }: LineMarksProps) {
+/** Not the library's `areaChart`: under a broken line its path is invalid, and crashes Android. */
+function Shade({ line, xOf, width, height }: MarksProps) {
+  const { gentle } = usePalette();
+  const shapes = line.map((stretch) => {
+    const xs = stretch.map(({ t }) => xOf(t));
+    const top = stretch.map(
+      ({ strength }, index) =>
+        `L${xs[index]} ${height * (1 - strength / MAX_STRENGTH)}`,
+    );
+    return `M${xs[0]} ${height} ${top.join(' ')} L${xs.at(-1)} ${height}`;
+  });
+  return (
+    <Svg width={width} height={height}>
+      <Path d={shapes.join(' ')} fill={gentle.fill} fillOpacity={0.14} />
+    </Svg>
+  );
+}
+
+/** The library joins all its points, so the line is clear and each stretch is a coloured segment. */
+function Strokes({ line, xOf, width, height }: MarksProps) {
   const { gentle, tooStrong } = usePalette();
-  const corners: { x: number; value: number; dot?: string }[] = [
+  const points: { x: number; value: number; dot?: string }[] = [
     { x: -BLEED, value: 0 },
   ];
-  const stroked: LineSegment[] = [];
+  const segments: LineSegment[] = [];
 
   for (const stretch of line) {
+    const startIndex = points.length;
     const loneDot = stretch.length === 1 ? gentle.fill : undefined;
-    const points = stretch.map(({ t, strength, warned }) => ({
-      x: xOf(t),
-      value: strength,
-      dot: warned ? tooStrong.fill : loneDot,
-    }));
-    const ground = points.map(({ x }) => ({ x, value: 0 }));
-    const startIndex = corners.length + 1;
-    corners.push(...ground.slice(0, 1), ...points, ...ground.slice(-1));
+    for (const { t, strength, warned } of stretch) {
+      points.push({
+        x: xOf(t),
+        value: strength,
+        dot: warned ? tooStrong.fill : loneDot,
+      });
+    }
     if (!loneDot) {
-      stroked.push({
+      segments.push({
         startIndex,
-        endIndex: corners.length - 2,
+        endIndex: points.length - 1,
         color: gentle.fill,
       });
     }
   }
 
-  const data = corners.map<lineDataItem>(({ x, value, dot }, index) => ({
+  const data = points.map<lineDataItem>(({ x, value, dot }, index) => ({
     value,
-    spacing: (corners[index + 1]?.x ?? width + BLEED) - x,
+    spacing: (points[index + 1]?.x ?? width + BLEED) - x,
     hideDataPoint: !dot,
     dataPointColor: dot,
     labelComponent: noLabel,
   }));
 
   return (
-    <View style={styles.marks}>
+    <View style={styles.strokes}>
       <LineChart
         {...MARKS_ONLY}
         data={data}
@@ -67,18 +83,27 @@ export function LineMarks({ line, xOf, width, height }: LineMarksProps) {
         height={height}
         maxValue={MAX_STRENGTH}
         color="transparent"
-        lineSegments={stroked}
+        lineSegments={segments}
         dataPointsRadius={DOT_RADIUS}
-        areaChart
-        startFillColor={gentle.fill}
-        endFillColor={gentle.fill}
-        startOpacity={0.14}
-        endOpacity={0.14}
       />
     </View>
   );
 }
 
+export function LineMarks(marks: MarksProps) {
+  return (
+    <>
+      <Shade {...marks} />
+      <Strokes {...marks} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  marks: { position: 'absolute', top: -HEADROOM, left: -BLEED, right: -BLEED },
+  strokes: {
+    position: 'absolute',
+    top: -HEADROOM,
+    left: -BLEED,
+    right: -BLEED,
+  },
 });
