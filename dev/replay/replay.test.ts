@@ -33,6 +33,10 @@ test('rows after a kill do nothing', async () => {
   ).toMatchObject({ status: 'interrupted', totalChews: 1 });
 });
 
+test('a kill at 0 ms leaves an interrupted meal', async () => {
+  expect((await play('0,kill')).status).toBe('interrupted');
+});
+
 test('a packet from out of range never arrives', async () => {
   expect(await play('500,drop', `800,${CHEW}`, '900,back')).toMatchObject({
     totalChews: 0,

@@ -26,6 +26,7 @@ export async function replay(recording: RecordedEvent[]) {
   };
 
   await app.live.start(profile);
+  await settle();
   for (const { t, event } of recording) {
     while (isRunning() && clock.now() < t) {
       await clock.advance(Math.min(t - clock.now(), STEP_MS));

@@ -69,7 +69,7 @@ export function TextField<Values extends FieldValues>({
         error={error !== undefined}
         maxFontSizeMultiplier={MOST_GROWTH}
         outlineStyle={styles.outline}
-        style={styles.input}
+        style={keypad.multiline && styles.tall}
       />
       {error && (
         <Words variant="detail" tone="tooStrong">
@@ -83,5 +83,5 @@ export function TextField<Values extends FieldValues>({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   outline: { borderRadius: RADIUS.field },
-  input: { minHeight: SIZE.button },
+  tall: { minHeight: 2 * SIZE.tap },
 });

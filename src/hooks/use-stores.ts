@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '@/services/services';
 import { activeProfile } from '@/store/household-store';
+import { isMealRunning } from '@/store/meal-store';
 import type { Stores } from '@/store/stores';
 
 export const StoresContext = createContext<{
@@ -32,8 +33,5 @@ export function useToday() {
 }
 
 export function useIsMealRunning() {
-  return useStore(
-    useStores().live,
-    ({ meal, starting }) => starting || meal !== null,
-  );
+  return useStore(useStores().live, isMealRunning);
 }

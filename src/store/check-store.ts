@@ -4,7 +4,7 @@ import { judgeCheck, type CheckVerdict } from '@/lib/sensor-check';
 import { SIGNAL_LIMITS } from '@/lib/signal-limits';
 import type { Services } from '@/services/services';
 import { createDeadline } from './deadline';
-import type { MealStore } from './meal-store';
+import { isMealRunning, type MealStore } from './meal-store';
 import type { SensorStore } from './sensor-store';
 
 export type CheckResult = CheckVerdict | { kind: 'linkLost' | 'refused' };
@@ -30,11 +30,6 @@ export function createCheckStore(
   const timeUp = createDeadline(services, () => stop(judgeCheck(get().raws)));
   let repeats = createRepeatFilter();
 
-  function mealHasSensor() {
-    const { meal, starting } = live.getState();
-    return starting || meal !== null;
-  }
-
   function stop(result: CheckResult | null) {
     if (!get().listening) return;
     timeUp.clear();
@@ -43,7 +38,7 @@ export function createCheckStore(
   }
 
   async function start() {
-    if (get().listening || mealHasSensor()) return;
+    if (get().listening || isMealRunning(live.getState())) return;
     if (sensor.getState().connection !== 'connected') {
       return set({ raws: [], result: { kind: 'linkLost' } });
     }

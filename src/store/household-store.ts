@@ -18,13 +18,11 @@ import {
   type Household,
 } from '@/services/storage/profiles';
 import type { MealLock } from './meal-lock';
-import type { SaveQueue } from './save-queue';
 import type { SensorStore } from './sensor-store';
 
 interface HouseholdStoreParts {
   services: Services;
   db: Database;
-  saving: SaveQueue;
   sensor: SensorStore;
   lock: MealLock;
 }
@@ -42,7 +40,7 @@ export function activeProfile(household: Household): Profile | null {
 
 /** The profiles on this phone. The state changes only once a write is stored. */
 export function createHouseholdStore(
-  { services, db, saving, sensor, lock }: HouseholdStoreParts,
+  { services, db, sensor, lock }: HouseholdStoreParts,
   saved: Household,
 ) {
   const store = createStore<Household>(() => saved);
@@ -51,8 +49,12 @@ export function createHouseholdStore(
 
   function change(write: () => Promise<unknown>) {
     return turns.runExclusive(async () => {
-      await write();
-      store.setState(await readHousehold(db));
+      try {
+        await write();
+      } finally {
+        // A change of several steps may have failed halfway.
+        store.setState(await readHousehold(db));
+      }
     });
   }
 
@@ -73,24 +75,15 @@ export function createHouseholdStore(
     });
 
   const activate = (id: string) =>
-    change(() => {
-      lock.refuseDuringMeal();
-      return activateProfile(db, id);
-    });
+    lock.betweenMeals(() => change(() => activateProfile(db, id)));
 
   const remove = (id: string) =>
-    change(async () => {
-      lock.refuseDuringMealOf(id);
-      await deleteProfile(db, id);
-      saving.dropWritesOf(id);
-    });
+    lock.betweenMeals(() => change(() => deleteProfile(db, id)), id);
 
   const eraseAllData = () =>
-    change(async () => {
-      lock.refuseDuringMeal();
-      await eraseEverything(db);
-      for (const { id } of store.getState().profiles) saving.dropWritesOf(id);
+    lock.betweenMeals(async () => {
       await sensor.forget();
+      await change(() => eraseEverything(db));
     });
 
   return { ...store, add, edit, activate, remove, eraseAllData };

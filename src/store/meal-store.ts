@@ -21,6 +21,7 @@ const TICK_MS = 250;
 interface MealState {
   meal: LiveMeal | null;
   starting: boolean;
+  startFailed: boolean;
   plateConfirmed: boolean;
 }
 
@@ -34,6 +35,10 @@ interface MealStoreParts {
 
 export type MealStore = ReturnType<typeof createMealStore>;
 
+export function isMealRunning({ meal, starting }: MealState) {
+  return starting || meal !== null;
+}
+
 /** The running meal: feeds packets, taps and time to the rules in lib. */
 export function createMealStore({
   services,
@@ -46,6 +51,7 @@ export function createMealStore({
   const store = createStore<MealState>(() => ({
     meal: null,
     starting: false,
+    startFailed: false,
     plateConfirmed: false,
   }));
   const { getState: get, setState: set } = store;
@@ -53,27 +59,22 @@ export function createMealStore({
 
   let beganAt = 0;
   let repeats = createRepeatFilter();
-  let holds: (() => void)[] = [];
   /** Packets that beat the sensor's answer to our start command. */
   let early: Packet[] = [];
 
   async function start(profile: Profile) {
     const { device } = sensor.getState();
-    if (get().meal || get().starting) return;
+    if (isMealRunning(get())) return;
     if (!device || sensorObstacle(sensor.getState())) return;
+    if (!lock.takeFor(profile.id)) return;
 
-    set({ starting: true });
-    // Android starts a foreground service only while the app is in front.
-    holds = [
-      lock.holdFor(profile.id),
-      services.keepAppRunning(),
-      services.keepScreenOn(),
-    ];
+    set({ starting: true, startFailed: false });
     if (await sensor.startChews()) {
       begin(profile, device);
     } else {
+      // A start that was never answered may still have taken effect.
       letGo();
-      set({ starting: false });
+      set({ starting: false, startFailed: true });
     }
   }
 
@@ -96,7 +97,8 @@ export function createMealStore({
   }
 
   function letGo() {
-    holds.splice(0).forEach((release) => release());
+    sensor.stopChews();
+    lock.release();
     early = [];
     tick.clear();
   }
@@ -110,7 +112,6 @@ export function createMealStore({
       cause,
     );
     set({ meal: null, plateConfirmed: false });
-    sensor.stopChews();
     alerts.clear();
     if (status === 'interrupted') alerts.raiseInterruption();
     letGo();
@@ -166,7 +167,6 @@ export function createMealStore({
   function followLink() {
     if (sensor.getState().connection !== 'connected')
       return apply(rules.loseLink);
-    repeats.noteNewConnection();
     apply(rules.regainLink);
     early.splice(0).forEach(takePacket);
   }
@@ -183,8 +183,15 @@ export function createMealStore({
 
   sensor.onPacket((packet) => {
     const { meal, starting } = get();
-    if (starting || (meal && meal.linkLostAt !== null)) early.push(packet);
+    const reconnecting =
+      meal && meal.linkLostAt !== null && !meal.pausedByWearer;
+    if (starting || reconnecting) early.push(packet);
     else takePacket(packet);
+  });
+
+  sensor.onLinkEnded(() => {
+    early = [];
+    repeats.noteNewConnection();
   });
 
   sensor.subscribe(({ connection }, previous) => {

@@ -87,17 +87,11 @@ export function createPairingStore(
   }
 
   async function choose(chosen: NearbySensor) {
-    lock.refuseDuringMeal();
     if (get().connectingTo !== null) return;
     stopScan('finished');
     set({ connectingTo: chosen.id, fault: null });
     const fault = await sensor.pair(chosen);
     set({ connectingTo: null, fault });
-  }
-
-  async function forget() {
-    lock.refuseDuringMeal();
-    await sensor.forget();
   }
 
   link.onRadioChange((radio) => {
@@ -110,5 +104,12 @@ export function createPairingStore(
     if (inFront && onScreen && get().scan === 'waiting') void scan();
   });
 
-  return { ...store, open, close, scan, choose, forget };
+  return {
+    ...store,
+    open,
+    close,
+    scan,
+    choose: (chosen: NearbySensor) => lock.betweenMeals(() => choose(chosen)),
+    forget: () => lock.betweenMeals(sensor.forget),
+  };
 }

@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 
 export const CONNECT_TIMEOUT_MS = 15_000;
 const RETRY_GAP_MS = 500;
+/** A locked iPhone may never run the timer of a gap, so these few go without. */
+const RETRIES_AT_ONCE = 3;
 
 /**
  * Repeats `attempt`, one at a time, until it answers "done": for as long as the
@@ -13,6 +15,7 @@ export function createReconnector(
   attempt: (timeoutMs: number) => Promise<'done' | 'failed'>,
 ) {
   let windowEnd = 0;
+  let retriesAtOnce = 0;
   let running = false;
   let askedAgain = false;
 
@@ -28,10 +31,11 @@ export function createReconnector(
       // the time that is left.
       const left = windowEnd - clock.now();
       const result = await attempt(left > 0 ? left : CONNECT_TIMEOUT_MS);
-      if (result === 'failed') {
-        await new Promise<void>((wake) => clock.after(RETRY_GAP_MS, wake));
-        askedAgain ||= presence.isInFront() || clock.now() < windowEnd;
-      }
+      if (result === 'done') continue;
+
+      if (!presence.isInFront() && retriesAtOnce > 0) retriesAtOnce -= 1;
+      else await new Promise<void>((wake) => clock.after(RETRY_GAP_MS, wake));
+      askedAgain ||= presence.isInFront() || clock.now() < windowEnd;
     }
     running = false;
   }
@@ -40,6 +44,7 @@ export function createReconnector(
     start: () => void run(),
     startAfterDrop() {
       windowEnd = clock.now() + RECONNECT_WINDOW_MS;
+      retriesAtOnce = RETRIES_AT_ONCE;
       void run();
     },
   };

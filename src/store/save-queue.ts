@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createListeners } from '@/lib/listeners';
 import type { Services } from '@/services/services';
 import { createDeadline } from './deadline';
 
@@ -16,6 +17,7 @@ export function createSaveQueue(services: Services) {
   const store = createStore(() => ({ failing: false }));
   const waiting = new Set<Write>();
   const retry = createDeadline(services, () => void drain());
+  const emptied = createListeners();
   let draining = false;
 
   async function drain() {
@@ -34,6 +36,7 @@ export function createSaveQueue(services: Services) {
     }
     draining = false;
     if (failing !== store.getState().failing) store.setState({ failing });
+    if (!failing) emptied.tell();
   }
 
   return {
@@ -45,6 +48,8 @@ export function createSaveQueue(services: Services) {
     },
 
     retryNow: () => void drain(),
+    isEmpty: () => waiting.size === 0,
+    onEmpty: emptied.add,
 
     /** A deleted profile's writes can never succeed, and would block the rest. */
     dropWritesOf(profileId: string) {

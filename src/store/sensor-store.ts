@@ -50,6 +50,7 @@ export function createSensorStore(
   const isConnected = () => get().connection === 'connected';
 
   const packets = createListeners<Packet>();
+  const linkEnds = createListeners();
   const reconnector = createReconnector(services, reconnectOnce);
   const batteryPoll = createDeadline(services, askBattery);
   const commands = createSensorCommands(link, (refused) => {
@@ -87,6 +88,7 @@ export function createSensorStore(
 
   function noteLinkEnded(connection: 'connecting' | 'disconnected') {
     linksEnded += 1;
+    linkEnds.tell();
     batteryPoll.clear();
     set({ connection, batteryPct: null, refused: null });
   }
@@ -196,5 +198,7 @@ export function createSensorStore(
     startChews: commands.start,
     stopChews: () => void commands.stop(),
     onPacket: packets.add,
+    /** Also for a link that never got as far as `connected`. */
+    onLinkEnded: linkEnds.add,
   };
 }

@@ -17,6 +17,7 @@ import { createNotificationStore } from './notification-store';
 import { createPairingStore } from './pairing-store';
 import { createSaveQueue } from './save-queue';
 import { createSensorStore } from './sensor-store';
+import { stayAwakeForMeals } from './stay-awake';
 import { createTodayStore } from './today-store';
 
 export type Stores = Awaited<ReturnType<typeof createStores>>;
@@ -33,7 +34,7 @@ export async function createStores(services: Services, db: Database) {
   const lock = createMealLock();
   const sensor = createSensorStore(services, db, savedDevice);
   const household = createHouseholdStore(
-    { services, db, saving, sensor, lock },
+    { services, db, sensor, lock },
     savedHousehold,
   );
   const alerts = createAlertStore(
@@ -42,10 +43,14 @@ export async function createStores(services: Services, db: Database) {
   );
   const live = createMealStore({ services, sensor, recorder, alerts, lock });
 
-  household.subscribe((state) => {
-    const { justEnded } = log.getState();
-    if (justEnded && !findProfile(state, justEnded.profileId))
-      log.acknowledgeEnded();
+  stayAwakeForMeals(services, live, saving);
+
+  household.subscribe((now, before) => {
+    const deleted = before.profiles.filter(({ id }) => !findProfile(now, id));
+    for (const { id } of deleted) {
+      saving.dropWritesOf(id);
+      if (log.getState().justEnded?.profileId === id) log.acknowledgeEnded();
+    }
   });
 
   return {

@@ -41,6 +41,18 @@ describe('during a meal', () => {
     expect(phone.storedMeal().status).toBe('measuring');
   });
 
+  test('a locked phone retries a failed attempt without a timer', async () => {
+    jest
+      .spyOn(phone.sensor.link, 'connect')
+      .mockRejectedValueOnce(new Error('failed'));
+    phone.setInFront(false);
+    await phone.drop();
+    phone.clock.sleep(5000);
+    await phone.bringBack();
+
+    expect(phone.storedMeal().status).toBe('measuring');
+  });
+
   test('chews count after every reconnect', async () => {
     for (let round = 0; round < 10; round += 1) {
       await phone.drop();
@@ -70,6 +82,30 @@ describe('during a meal', () => {
     await phone.bringBack();
 
     expect(phone.liveCount()).toBe(11);
+  });
+
+  test('such a chew is not counted if the wearer had paused when it came', async () => {
+    phone.app.live.pause();
+    await phone.drop();
+    jest.spyOn(phone.sensor.link, 'write').mockImplementationOnce(async () => {
+      phone.sendPacket(10, 40);
+      phone.app.live.resume();
+    });
+    await phone.bringBack();
+
+    expect(phone.liveCount()).toBe(10);
+  });
+
+  test('a repeat on a reconnect that then failed does not hide a restarted sensor’s chew', async () => {
+    await phone.drop();
+    jest.spyOn(phone.sensor.link, 'write').mockImplementationOnce(async () => {
+      phone.sendPacket(9, 40);
+      phone.sensor.restart();
+    });
+    await phone.bringBack();
+    await phone.chewEvery(1000, 20, 41);
+
+    expect(phone.liveCount()).toBe(30);
   });
 
   test('a chew sent again after a reconnect counts once', async () => {

@@ -108,6 +108,17 @@ describe('when writes fail', () => {
     },
   );
 
+  test('the app is kept running until an ended meal is stored', async () => {
+    const phone = await measuringPhone();
+    phone.disk.setWriteMode('failing');
+    await phone.endMeal();
+    expect(phone.services.keepAppRunning.count).toBe(1);
+
+    phone.disk.setWriteMode('working');
+    await phone.clock.advance(2000);
+    expect(phone.services.keepAppRunning.count).toBe(0);
+  });
+
   test('whole meals wait, and are stored once there is room', async () => {
     const phone = await pairedPhone();
     phone.disk.setWriteMode('failing');

@@ -10,7 +10,7 @@ import { StrengthChart } from '../charts/strength-chart';
 import { Group } from '../headings';
 
 export function MealChart({ report: { meal, line } }: { report: MealReport }) {
-  const spanMs = Math.max(1000, meal.endedAt - meal.startedAt);
+  const spanMs = Math.max(2000, meal.endedAt - meal.startedAt);
   const timeAt = (ms: number) => formatStopwatch(Math.floor(ms / 1000));
   const summary =
     meal.totalChews === 0

@@ -48,10 +48,10 @@ export function SummaryPage({ report }: { report: MealReport }) {
         <PillButton
           label="Discard"
           variant="outline"
-          share={0.35}
+          share={0.4}
           onPress={discarding.ask}
         />
-        <PillButton label="Save" share={0.65} onPress={saving.submit} />
+        <PillButton label="Save" share={0.6} onPress={saving.submit} />
       </ButtonRow>
     </>
   );

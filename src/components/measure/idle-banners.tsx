@@ -53,8 +53,11 @@ function Interruption() {
 
 /** What went wrong with the last meal or command. */
 export function IdleBanners() {
-  const { sensor, saving } = useStores();
-  const refused = useStore(sensor, (state) => state.refused);
+  const { sensor, saving, live } = useStores();
+  const startFailed = useStore(live, (state) => state.startFailed);
+  const refused = useStore(sensor, (state) =>
+    startFailed ? 'start' : state.refused,
+  );
   const { failing } = useStore(saving);
   return (
     <>

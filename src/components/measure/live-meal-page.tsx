@@ -28,8 +28,8 @@ function MealButtons() {
 
 /** Each part follows its own slice of the meal, so a tick redraws only what changed. */
 export function LiveMealPage() {
-  // Where not all of it fits, the line is what goes below the fold.
-  const { short: scrolls } = useTextRoom();
+  // Where not all of it fits, warnings stay in view and the line goes last.
+  const { short, cramped } = useTextRoom();
   return (
     <Page
       inTabs
@@ -37,11 +37,12 @@ export function LiveMealPage() {
       footer={<MealButtons />}
       gap={SPACE.gap}
     >
+      {cramped && <MessageSlot />}
       <CountAndGauge />
-      <MessageSlot />
-      {scrolls && <TimeAndPace />}
+      {!cramped && <MessageSlot />}
+      {short && <TimeAndPace />}
       <LiveLine />
-      {!scrolls && <TimeAndPace />}
+      {!short && <TimeAndPace />}
     </Page>
   );
 }

@@ -82,7 +82,8 @@ function FigureChart({
   });
   const drawn = bars.filter((bar) => bar.value !== null);
   const [highest] = [...drawn].sort((a, b) => (b.value ?? 0) - (a.value ?? 0));
-  const ticks = roundTicks(Math.max(highest?.value ?? 0, target?.value ?? 0));
+  const aboveTarget = (target?.value ?? 0) * 1.2;
+  const ticks = roundTicks(Math.max(highest?.value ?? 0, aboveTarget));
   const xLabels = bars
     .filter((_, index) => index % axis.every === 0)
     .map(({ x, label }) => ({ x, text: label }));

@@ -256,15 +256,15 @@ describe('under the real stores', () => {
   });
 
   test.each(['refuse', 'ignore'])(
-    'a command that the sensor would %s is retried once, then reported',
+    'a start that the sensor would %s is retried once, then reported and taken back',
     async (writes) => {
       const profile = await pair();
       radio.writes = writes;
       app.live.start(profile);
-      await phone.clock.advance(10_000);
+      await phone.clock.advance(20_000);
 
-      expect(radio.written).toEqual([0x03, 0x01, 0x01]);
-      expect(app.sensor.getState().refused).toBe('start');
+      expect(radio.written).toEqual([0x03, 0x01, 0x01, 0x02, 0x02]);
+      expect(app.live.getState().startFailed).toBe(true);
     },
   );
 });

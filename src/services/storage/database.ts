@@ -23,6 +23,7 @@ export type Statement = [sql: string, values: SqlValue[]];
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4000000; -- Or the log stays as large as the largest delete.
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
 `;

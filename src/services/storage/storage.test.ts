@@ -114,6 +114,21 @@ test('Delete all data leaves no name, note or sensor in the database’s bytes',
   expect(found).toEqual(['CREATE TABLE']);
 });
 
+test('when Delete all data fails halfway, no deleted profile stays on screen', async () => {
+  const { run } = phone.app.db;
+  jest
+    .spyOn(phone.app.db, 'run')
+    .mockImplementation((sql, values) =>
+      sql === 'VACUUM' ? Promise.reject(new Error('full')) : run(sql, values),
+    );
+
+  await expect(household.eraseAllData()).rejects.toThrow('full');
+  expect(household.getState()).toMatchObject({
+    profiles: [],
+    onboardingDone: true,
+  });
+});
+
 describe('a meal’s day', () => {
   test.each([
     ['that crosses midnight', '2027-01-05T23:50Z', 0, '2027-01-05'],
