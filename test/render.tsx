@@ -33,7 +33,12 @@ export function press(name, role = 'button') {
   return happen(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-export const openTab = (name) => press(name, 'tab');
+// By label, because a tab reads "Measure" too.
+export const measureButton = () => screen.getByLabelText('Measure');
+export const pressMeasure = () =>
+  happen(() => fireEvent.press(measureButton()));
+
+export const openTab = (name) => press(`${name}, tab`);
 
 export function type(label, text) {
   return happen(() => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -9,7 +9,9 @@ import { useEffect, useRef } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { Coverable } from '@/components/shell/coverable';
 import { IdleOffer } from '@/components/shell/idle-offer';
+import { ScreenChangeShield } from '@/components/shell/screen-change-shield';
 import { WarningOverlay } from '@/components/shell/warning-overlay';
 import { useStores } from '@/hooks/use-stores';
 
@@ -59,17 +61,20 @@ export default function RootLayout() {
         colors: { ...base.colors, background: colors.background },
       }}
     >
-      <Stack screenOptions={{ headerShown: false, animation }}>
-        <Stack.Protected guard={onboardingDone}>
-          {AFTER_ONBOARDING.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!onboardingDone}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
-      <IdleOffer />
+      <Coverable>
+        <Stack screenOptions={{ headerShown: false, animation }}>
+          <Stack.Protected guard={onboardingDone}>
+            {AFTER_ONBOARDING.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+          <Stack.Protected guard={!onboardingDone}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+        <IdleOffer />
+      </Coverable>
+      <ScreenChangeShield />
       <WarningOverlay />
     </ThemeProvider>
   );

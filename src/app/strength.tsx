@@ -1,4 +1,4 @@
-import { StrengthGuide } from '@/components/check/strength-guide';
+import { StrengthGuide } from '@/components/measure/strength-guide';
 import { useLiveMeal } from '@/hooks/use-live-meal';
 import { useActiveProfile } from '@/hooks/use-stores';
 import { PROFILE_DEFAULTS } from '@/lib/profile';

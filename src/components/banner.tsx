@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/paper-theme';
 import { RADIUS, SIZE, SPACE } from '@/theme/space';
@@ -17,6 +18,8 @@ export interface BannerWords {
 
 interface BannerProps extends BannerWords {
   actions?: { label: string; onPress: () => void }[];
+  /** A screen reader says it when it appears. */
+  announced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,9 +29,11 @@ export function Banner({
   title,
   detail,
   actions = [],
+  announced,
   style,
 }: BannerProps) {
   const palette = usePalette();
+  useAnnouncement(announced ? `${title}. ${detail ?? ''}` : undefined);
   return (
     <View style={[styles.card, { backgroundColor: palette[tone].tint }, style]}>
       <View accessible style={layout.row}>

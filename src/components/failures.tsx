@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { Attempt } from '@/hooks/use-attempt';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { SPACE } from '@/theme/space';
 import { Banner } from './banner';
 
@@ -14,9 +13,9 @@ interface FailureProps {
 }
 
 function Failure({ title, detail, onRetry }: FailureProps) {
-  useAnnouncement(`${title}. ${detail}`);
   return (
     <Banner
+      announced
       tone="tooStrong"
       icon={CircleAlert}
       title={title}
@@ -55,6 +54,10 @@ export function ReadFailure({ onRetry }: { onRetry: () => unknown }) {
   );
 }
 
+export function Reading() {
+  return <ActivityIndicator aria-label="Loading" style={styles.waiting} />;
+}
+
 interface WhenReadProps<Data> {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
   children: (data: Data) => ReactNode;
@@ -63,9 +66,7 @@ interface WhenReadProps<Data> {
 /** Shows a read's answer, or that it is under way, or that it failed. */
 export function WhenRead<Data>({ query, children }: WhenReadProps<Data>) {
   if (query.isError) return <ReadFailure onRetry={query.refetch} />;
-  if (query.data === undefined) {
-    return <ActivityIndicator aria-label="Loading" style={styles.waiting} />;
-  }
+  if (query.data === undefined) return <Reading />;
   return children(query.data);
 }
 

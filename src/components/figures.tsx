@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTextRoom } from '@/hooks/use-text-room';
 import { NO_VALUE } from '@/lib/format';
-import { usePalette } from '@/theme/paper-theme';
 import { SPACE } from '@/theme/space';
 import type { TypeVariant } from '@/theme/type-scale';
 import { Words } from './words';
@@ -51,19 +50,15 @@ export function FigureGrid({ children }: { children: ReactNode }) {
   return <View style={styles.grid}>{children}</View>;
 }
 
-export function Rule() {
-  return <View style={[styles.rule, { backgroundColor: usePalette().rule }]} />;
-}
-
 const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACE.gap,
+    rowGap: SPACE.gap,
+    columnGap: SPACE.inset,
   },
   figure: { minWidth: '47%' },
   half: { width: '47%' },
   whole: { width: '100%' },
-  rule: { height: 1 },
 });

@@ -3,6 +3,8 @@ import { Dialog, Portal } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { RADIUS, SPACE } from '@/theme/space';
 import { PillButton } from './pill-button';
+import { useCoversScreen } from './shell/coverable';
+import { TapShield } from './tap-shield';
 import { Words } from './words';
 
 interface QuestionProps {
@@ -26,29 +28,33 @@ export function Question({
   onNo,
 }: QuestionProps) {
   useAnnouncement(title);
+  useCoversScreen();
   return (
-    <Portal>
-      <Dialog visible onDismiss={onNo} style={styles.dialog}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}
-        >
-          <Words variant="heading" role="heading">
-            {title}
-          </Words>
-          <Words tone="quiet" style={styles.detail}>
-            {detail}
-          </Words>
-          <PillButton
-            label={yes}
-            variant={destructive ? 'destructive' : 'solid'}
-            onPress={onYes}
-          />
-          <PillButton label={no} variant="outline" onPress={onNo} />
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <>
+      <Portal>
+        <Dialog visible onDismiss={onNo} style={styles.dialog}>
+          <ScrollView
+            role="alertdialog"
+            aria-label={title}
+            contentContainerStyle={styles.content}
+          >
+            <Words variant="heading" role="heading">
+              {title}
+            </Words>
+            <Words tone="quiet" style={styles.detail}>
+              {detail}
+            </Words>
+            <PillButton
+              label={yes}
+              variant={destructive ? 'destructive' : 'solid'}
+              onPress={onYes}
+            />
+            <PillButton label={no} variant="outline" onPress={onNo} />
+          </ScrollView>
+        </Dialog>
+      </Portal>
+      <TapShield />
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -13,6 +14,8 @@ import { usePalette } from '@/theme/paper-theme';
 import { RADIUS, SPACE } from '@/theme/space';
 import { layout } from './layout';
 import { RoundButton } from './round-button';
+import { useCoversScreen } from './shell/coverable';
+import { TapShield } from './tap-shield';
 import { Words } from './words';
 
 function Scrim(props: BottomSheetBackdropProps) {
@@ -26,6 +29,19 @@ function Scrim(props: BottomSheetBackdropProps) {
   );
 }
 
+// The library's own ground and grip announce themselves as sliders.
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return (
+    <View
+      style={[style, styles.sheet, { backgroundColor: usePalette().raised }]}
+    />
+  );
+}
+
+function Grip() {
+  return <View style={[styles.grip, { backgroundColor: usePalette().rule }]} />;
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -37,10 +53,10 @@ interface SheetProps {
  * dismissed while closed does not open again.
  */
 export function Sheet({ title, onClose, children }: SheetProps) {
-  const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
+  useCoversScreen();
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -48,36 +64,45 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   }, []);
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      // Otherwise VoiceOver treats the sheet as one element and skips its rows.
-      accessible={false}
-      onDismiss={onClose}
-      topInset={top + SPACE.section}
-      backdropComponent={Scrim}
-      backgroundStyle={[styles.sheet, { backgroundColor: palette.raised }]}
-      handleIndicatorStyle={{ backgroundColor: palette.rule }}
-    >
-      <BottomSheetScrollView>
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[layout.column, { paddingBottom: bottom + SPACE.inset }]}
-        >
-          <View style={[layout.row, styles.title]}>
-            <Words variant="heading" role="heading" style={layout.fill}>
-              {title}
-            </Words>
-            <RoundButton icon={X} label="Close" onPress={onClose} />
+    <>
+      <TapShield />
+      <BottomSheetModal
+        ref={sheet}
+        // Otherwise VoiceOver treats the sheet as one element and skips its rows.
+        accessible={false}
+        onDismiss={onClose}
+        topInset={top + SPACE.section}
+        backdropComponent={Scrim}
+        backgroundComponent={Ground}
+        handleComponent={Grip}
+      >
+        <BottomSheetScrollView>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[layout.column, { paddingBottom: bottom + SPACE.inset }]}
+          >
+            <View style={[layout.row, styles.title]}>
+              <Words variant="heading" role="heading" style={layout.fill}>
+                {title}
+              </Words>
+              <RoundButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: { borderRadius: RADIUS.sheet },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    margin: 10,
+    borderRadius: RADIUS.pill,
+  },
   title: { marginRight: -SPACE.gap, paddingBottom: SPACE.tight },
 });

@@ -3,8 +3,8 @@ import { useCallback, useEffect } from 'react';
 import { useServices } from './use-stores';
 
 export function goToMeasure() {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }
 
 /** Leaves this screen once, however often it is called. */

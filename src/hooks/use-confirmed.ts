@@ -4,7 +4,7 @@ import { useAttempt } from './use-attempt';
 /** An action that runs only after a yes. Spread `answers` on its `Question`. */
 export function useConfirmed(
   action: () => Promise<unknown>,
-  askAtOnce = false,
+  { askAtOnce = false } = {},
 ) {
   const [asking, setAsking] = useState(askAtOnce);
   const attempt = useAttempt(action);

@@ -35,3 +35,10 @@ export function useToday() {
 export function useIsMealRunning() {
   return useStore(useStores().live, isMealRunning);
 }
+
+/** The active profile's meal that has ended, until Measure has shown it. */
+export function useJustEnded() {
+  const { justEnded } = useStore(useStores().log);
+  const profile = useActiveProfile();
+  return justEnded?.profileId === profile?.id ? justEnded : null;
+}

@@ -17,7 +17,7 @@ function dayFormat(options: Intl.DateTimeFormatOptions) {
   return (day: Day) => format.format(new Date(day));
 }
 
-export const formatWeekday = dayFormat({ weekday: 'long' });
+const formatWeekday = dayFormat({ weekday: 'long' });
 export const formatShortWeekday = dayFormat({ weekday: 'short' });
 export const formatMonth = dayFormat({ month: 'long' });
 export const formatDayNumber = dayFormat({ day: 'numeric' });
@@ -63,7 +63,7 @@ export function otherYearSuffix(day: Day, today: Day): string {
 }
 
 /** "Thursday 7 January". */
-export function formatDate(day: Day, today: Day): string {
+function formatDate(day: Day, today: Day): string {
   const date = `${formatDayNumber(day)} ${formatMonth(day)}`;
   return `${formatWeekday(day)} ${date}${otherYearSuffix(day, today)}`;
 }

@@ -48,6 +48,10 @@ export function includesDay(range: DayRange, day: Day): boolean {
   return range.first <= day && day <= range.last;
 }
 
+export function isJustDay(range: DayRange, day: Day): boolean {
+  return range.first === day && range.last === day;
+}
+
 export function daysIn(range: DayRange): Day[] {
   return eachDayOfInterval({
     start: parseISO(range.first),

@@ -1,17 +1,17 @@
 import { startMinute, type Day, type LocalTime } from './calendar';
 import type { Meal } from './meal';
-import { comparedRange, daysIn, includesDay, type Period } from './periods';
+import {
+  comparedRange,
+  daysIn,
+  includesDay,
+  isJustDay,
+  type Period,
+} from './periods';
 
-export const FIGURE_NAMES = [
-  'chews',
-  'mealSeconds',
-  'strength',
-  'warnings',
-] as const;
-export type FigureName = (typeof FIGURE_NAMES)[number];
+export type FigureName = 'chews' | 'mealSeconds' | 'strength' | 'warnings';
 
 /** Null is "no value", which is not the same as 0. */
-export type Figures = Record<FigureName, number | null>;
+type Figures = Record<FigureName, number | null>;
 
 /** One bar's worth of meals: a day, or a single meal with its start. */
 export interface StatsColumn {
@@ -76,7 +76,7 @@ export function periodStats(
   now: LocalTime,
 ): PeriodStats {
   const compared = comparedRange(period, now.day);
-  const showsToday = period.kind === 'day' && period.first === now.day;
+  const showsToday = isJustDay(period, now.day);
   const current = meals.filter((meal) => includesDay(period, meal.day));
   const earlier = meals
     .filter((meal) => includesDay(compared, meal.day))

@@ -19,9 +19,9 @@ test.each([
   ['2028', /future/],
   ['1906', /over 120 years/],
   ['19', /four digits/],
-  ['abc', /digits only/],
-  ['1985.5', /digits only/],
-  ['2e3', /digits only/],
+  ['abc', /digits 0 to 9/],
+  ['1985.5', /digits 0 to 9/],
+  ['2e3', /digits 0 to 9/],
 ])('in 2027 the birth year "%s" gets the message %s', (text, message) => {
   expect(birthYearProblem(text, 2027)).toMatch(message);
 });
@@ -30,8 +30,8 @@ test('full-width digits with spaces around them are a number', () => {
   expect(parseWholeNumber('\u3000２０１５ ')).toBe(2015);
 });
 
-test('a name of only spaces is empty', () => {
-  expect(nameProblem('   ')).toBe('Type a name.');
+test.each(['   ', '\u200B', '\0'])('the name %j is empty', (name) => {
+  expect(nameProblem(name)).toBe('Type a name.');
 });
 
 test('a name holds 30 characters, and an emoji is one', () => {

@@ -5,10 +5,16 @@ export const NOTE_LIMIT = 200;
 const NAME_LIMIT = 30;
 const YOUNGEST_AGE = 6;
 const OLDEST_AGE = 120;
+const INVISIBLE = /^[\s\u200B-\u200F\u2060]*$/;
 
-/** In code points, as SQLite counts, and without the spaces around it. */
+/** As it is stored: without the spaces around it, or a NUL, at which SQLite would cut it. */
+export function tidy(text: string): string {
+  return text.replaceAll('\0', '').trim();
+}
+
+/** In code points, as SQLite counts. */
 export function typedLength(text: string): number {
-  return Array.from(text.trim()).length;
+  return Array.from(tidy(text)).length;
 }
 
 /** Accepts spaces around the number, and full-width digits. */
@@ -25,7 +31,7 @@ function lengthProblem(what: string, text: string, limit: number) {
 }
 
 export function nameProblem(text: string): string | undefined {
-  if (typedLength(text) === 0) return 'Type a name.';
+  if (INVISIBLE.test(tidy(text))) return 'Type a name.';
   return lengthProblem('name', text, NAME_LIMIT);
 }
 
@@ -40,7 +46,7 @@ export function birthYearProblem(
   if (typedLength(text) === 0) return undefined;
 
   const year = parseWholeNumber(text);
-  if (year === null) return 'Type the year in digits only, like 1985.';
+  if (year === null) return 'Type the year with the digits 0 to 9, like 1985.';
   if (year < 1000 || year > 9999) return 'A year has four digits, like 1985.';
   const age = thisYear - year;
   if (age < 0) return 'That year is in the future.';

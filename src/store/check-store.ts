@@ -7,7 +7,7 @@ import { createDeadline } from './deadline';
 import { isMealRunning, type MealStore } from './meal-store';
 import type { SensorStore } from './sensor-store';
 
-export type CheckResult = CheckVerdict | { kind: 'linkLost' | 'refused' };
+type CheckResult = CheckVerdict | { kind: 'linkLost' | 'refused' };
 
 interface CheckState {
   listening: boolean;

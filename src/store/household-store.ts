@@ -58,15 +58,18 @@ export function createHouseholdStore(
     });
   }
 
+  function insert(details: WearerDetails, keptActiveId: string | null) {
+    const id = services.newId();
+    const createdAt = services.clock.wallTime().utcMs;
+    const profile = { ...PROFILE_DEFAULTS, ...details, id, createdAt };
+    return insertProfile(db, profile, keptActiveId ?? id);
+  }
+
   const add = (details: WearerDetails) =>
-    change(() =>
-      insertProfile(db, {
-        ...PROFILE_DEFAULTS,
-        ...details,
-        id: services.newId(),
-        createdAt: services.clock.wallTime().utcMs,
-      }),
-    );
+    change(() => insert(details, store.getState().activeProfileId));
+
+  const addAsActive = (details: WearerDetails) =>
+    lock.betweenMeals(() => change(() => insert(details, null)));
 
   const edit = (id: string, changes: ProfileChanges) =>
     change(async () => {
@@ -86,5 +89,5 @@ export function createHouseholdStore(
       await change(() => eraseEverything(db));
     });
 
-  return { ...store, add, edit, activate, remove, eraseAllData };
+  return { ...store, add, addAsActive, edit, activate, remove, eraseAllData };
 }

@@ -20,6 +20,7 @@ import { deleteMeal, updateNotes } from '@/services/storage/meal-writes';
 export interface EndedMeal {
   id: string;
   profileId: string;
+  status: Meal['status'];
   cause: Ending['cause'] | 'appClosed';
 }
 

@@ -24,7 +24,7 @@ export type MealRecorder = ReturnType<typeof createMealRecorder>;
 /** Decides what a running meal writes. Nobody waits for the database. */
 export function createMealRecorder(
   db: Database,
-  saving: SaveQueue,
+  saveQueue: SaveQueue,
   log: MealLog,
 ) {
   let stored: MealProgress | null = null;
@@ -34,7 +34,7 @@ export function createMealRecorder(
 
   function enqueue(profileId: string, write: () => Promise<unknown>) {
     batch = null;
-    saving.add(profileId, write);
+    saveQueue.add(profileId, write);
   }
 
   function recordStart(meal: LiveMeal) {
@@ -50,7 +50,7 @@ export function createMealRecorder(
     }
     const chews = [chew];
     batch = chews;
-    saving.add(profileId, () => {
+    saveQueue.add(profileId, () => {
       if (batch === chews) batch = null;
       return insertChews(db, id, chews);
     });
@@ -74,7 +74,7 @@ export function createMealRecorder(
   ) {
     enqueue(profileId, async () => {
       await updateOutcome(db, id, outcome);
-      log.noteEnded({ id, profileId, cause });
+      log.noteEnded({ id, profileId, cause, status: outcome.status });
     });
   }
 

@@ -8,7 +8,7 @@ import type { PairingFault, SensorStore } from './sensor-store';
 
 export const SCAN_SECONDS = 15;
 
-export interface PairingState {
+interface PairingState {
   scan: 'waiting' | 'running' | 'finished';
   secondsLeft: number;
   /** In the order found, so that a row never moves under a finger. */

@@ -14,7 +14,7 @@ function asSwitch(hold: Hold) {
 export function stayAwakeForMeals(
   services: Services,
   live: MealStore,
-  saving: SaveQueue,
+  saveQueue: SaveQueue,
 ) {
   const keepScreenOn = asSwitch(services.keepScreenOn);
   const keepAppRunning = asSwitch(services.keepAppRunning);
@@ -25,10 +25,10 @@ export function stayAwakeForMeals(
     keepScreenOn(running && services.presence.isInFront());
     // From the Measure tap: Android starts a foreground service only from the front.
     if (running) keepAppRunning(true);
-    else if (saving.isEmpty()) keepAppRunning(false);
+    else if (saveQueue.isEmpty()) keepAppRunning(false);
   }
 
   live.subscribe(follow);
-  saving.onEmpty(follow);
+  saveQueue.onEmpty(follow);
   services.presence.onChange(follow);
 }

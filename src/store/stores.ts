@@ -26,9 +26,9 @@ export async function createStores(services: Services, db: Database) {
   // All that can fail comes first, so a failed launch leaves no store running.
   const savedHousehold = await readHousehold(db);
   const savedDevice = await readDevice(db);
-  const saving = createSaveQueue(services);
+  const saveQueue = createSaveQueue(services);
   const log = createMealLog(db);
-  const recorder = createMealRecorder(db, saving, log);
+  const recorder = createMealRecorder(db, saveQueue, log);
   await recorder.recover();
 
   const lock = createMealLock();
@@ -43,12 +43,15 @@ export async function createStores(services: Services, db: Database) {
   );
   const live = createMealStore({ services, sensor, recorder, alerts, lock });
 
-  stayAwakeForMeals(services, live, saving);
+  stayAwakeForMeals(services, live, saveQueue);
 
   household.subscribe((now, before) => {
+    if (now.activeProfileId !== before.activeProfileId)
+      live.confirmPlate(false);
+
     const deleted = before.profiles.filter(({ id }) => !findProfile(now, id));
     for (const { id } of deleted) {
-      saving.dropWritesOf(id);
+      saveQueue.dropWritesOf(id);
       if (log.getState().justEnded?.profileId === id) log.acknowledgeEnded();
     }
   });
@@ -58,7 +61,7 @@ export async function createStores(services: Services, db: Database) {
     sensor,
     live,
     alerts,
-    saving,
+    saveQueue,
     log,
     pairing: createPairingStore(services, sensor, lock),
     check: createCheckStore(services, sensor, live),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { newPhone, pairedPhone } from '../phone';
-import { button, happen, openApp, press, type } from '../render';
+import { happen, measureButton, openApp, press, type } from '../render';
 
 test('onboarding blocks a four-year-old and creates no profile', async () => {
   const phone = await newPhone();
@@ -36,10 +36,10 @@ test('Measure is disabled until a sensor with charge connects', async () => {
   const phone = await pairedPhone();
   await phone.drop();
   await openApp(phone);
-  expect(button('Measure')).toBeDisabled();
+  expect(measureButton()).toBeDisabled();
 
   await happen(() => phone.setSensor({ inRange: true, batteryPct: 50 }));
 
-  expect(button('Measure')).toBeEnabled();
+  expect(measureButton()).toBeEnabled();
   expect(screen.getByLabelText('Sensor battery 50%')).toBeVisible();
 });

@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { LIGHT } from '@/theme/palette';
 import { pairedPhone } from '../phone';
-import { button, happen, openApp, openTab, press } from '../render';
+import {
+  button,
+  happen,
+  openApp,
+  openTab,
+  press,
+  pressMeasure,
+} from '../render';
 
 let phone;
 
 beforeEach(async () => {
   phone = await pairedPhone();
   await openApp(phone);
-  await press('Measure');
+  await pressMeasure();
 });
 
 test('30 chew packets count 30, and a duplicate seq adds none', async () => {

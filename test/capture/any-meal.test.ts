@@ -79,7 +79,10 @@ async function play({ firstSeq, steps }) {
       if (droppedAt !== null && phone.clock.now() - droppedAt >= 60_000)
         account.ending = 'lost';
       // Either nothing failed, or the retry has had its 2 seconds.
-      if (diskWorks && (ms >= 2000 || !phone.app.saving.getState().failing)) {
+      if (
+        diskWorks &&
+        (ms >= 2000 || !phone.app.saveQueue.getState().failing)
+      ) {
         account.surelyStored = account.chews.length;
       }
     },

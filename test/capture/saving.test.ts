@@ -88,7 +88,7 @@ describe('when writes fail', () => {
     await phone.chewEvery(1000, 5);
 
     expect(phone.liveCount()).toBe(5);
-    expect(phone.app.saving.getState().failing).toBe(true);
+    expect(phone.app.saveQueue.getState().failing).toBe(true);
   });
 
   test.each(['failing', 'unconfirmed'])(

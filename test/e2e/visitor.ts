@@ -17,6 +17,8 @@ export async function createVisitor(browser, { width, height, colorScheme }) {
   const press = (name, role = 'button') => byRole(role, name).click();
   const type = (label, text) => byRole('textbox', label).fill(text);
 
+  const notOnAHiddenTab = page.locator(':not([aria-hidden=true] *)');
+
   async function inPanel(act) {
     await press('Simulator');
     await act();
@@ -33,7 +35,12 @@ export async function createVisitor(browser, { width, height, colorScheme }) {
     openTab: (name) => press(name, 'tab'),
     flip: (name) => inPanel(() => press(name, 'switch')),
     see: (text, options) =>
-      page.getByText(text).filter({ visible: true }).first().waitFor(options),
+      page
+        .getByText(text)
+        .and(notOnAHiddenTab)
+        .filter({ visible: true })
+        .first()
+        .waitFor(options),
     seeFigure: (label) => byRole('group', label).waitFor(),
 
     sendChews: (count, strength) =>
@@ -48,6 +55,18 @@ export async function createVisitor(browser, { width, height, colorScheme }) {
         await type('Battery %', `${percent}`);
         await press('Set battery');
       }),
+
+    async doubleTap(name) {
+      await byRole('button', name).hover();
+      // The page's timers wait, so that a slow machine still taps fast.
+      await page.clock.pauseAt((await page.evaluate('Date.now()')) + 5000);
+      for (let tap = 0; tap < 2; tap += 1) {
+        await page.mouse.down();
+        await page.mouse.up();
+        await page.waitForTimeout(200);
+      }
+      await page.clock.resume();
+    },
 
     async letPass(seconds) {
       for (let step = 0; step < seconds * 2; step += 1) {

@@ -23,12 +23,13 @@ after(async () => {
   await browser?.close();
 });
 
-async function getStarted({ page, press, type, see, photograph }) {
+async function getStarted({ page, press, doubleTap, type, see, photograph }) {
   await page.goto(server.url, FIRST_BUNDLE);
   await see('Charge your sensor', FIRST_BUNDLE);
   for (const lesson of [1, 2, 3]) {
     await photograph(`onboarding-${lesson}`);
-    await press('Continue');
+    await doubleTap('Continue');
+    await see(`${lesson + 1} of 4`);
   }
   await type('Name', 'Mia');
   await photograph('onboarding-4');
@@ -129,11 +130,17 @@ async function lookBack({
   await photograph('stats');
 }
 
-async function deleteEverything({ press, see, openTab, photograph }) {
+async function deleteEverything({
+  press,
+  doubleTap,
+  see,
+  openTab,
+  photograph,
+}) {
   await openTab('Settings');
   await see('Firmware 1.4.0');
   await photograph('settings');
-  await press(/^Delete all data/);
+  await doubleTap(/^Delete all data/);
   await press('Delete everything');
   await see('Charge your sensor');
 }

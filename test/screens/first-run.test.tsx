@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { newPhone } from '../phone';
-import { button, happen, openApp, press, type } from '../render';
+import { button, happen, measureButton, openApp, press, type } from '../render';
 
 let phone;
 
@@ -9,13 +9,22 @@ beforeEach(async () => {
   phone = await newPhone();
 });
 
+test.each(['/settings', '/nowhere'])(
+  'a link to %s on a fresh install opens onboarding',
+  async (path) => {
+    await openApp(phone, path);
+
+    expect(screen.getByText('Charge your sensor')).toBeVisible();
+  },
+);
+
 describe('onboarding', () => {
   beforeEach(async () => {
     await openApp(phone);
     for (let lesson = 0; lesson < 3; lesson += 1) await press('Continue');
   });
 
-  test('stores the profile as it was meant, and leads to pairing', async () => {
+  test('stores the profile as it was meant', async () => {
     await type('Name', '  Mia ');
     await type('Birth year (optional)', ' ２０１７');
     await press(/^Low: warns from 60, The most warnings/, 'radio');
@@ -24,6 +33,12 @@ describe('onboarding', () => {
     expect(phone.rows('profiles')).toMatchObject([
       { name: 'Mia', birthYear: 2017, warningLevel: 'low' },
     ]);
+  });
+
+  test('leads to pairing', async () => {
+    await type('Name', 'Mia');
+    await press('Save profile');
+
     expect(screen.getByText('Find your sensor')).toBeVisible();
   });
 
@@ -87,7 +102,7 @@ describe('pairing', () => {
         state: 'connected',
       },
     ]);
-    expect(button('Measure')).toBeEnabled();
+    expect(measureButton()).toBeEnabled();
   });
 
   test('offers tips and a retry after 15 seconds of nothing, and not before', async () => {

@@ -3,7 +3,15 @@ import { router } from 'expo-router';
 import { LineChart } from 'react-native-gifted-charts';
 import { Path } from 'react-native-svg';
 import { measuringPhone, pairedPhone } from '../phone';
-import { button, happen, layOutCharts, openApp, press, type } from '../render';
+import {
+  button,
+  happen,
+  layOutCharts,
+  measureButton,
+  openApp,
+  press,
+  type,
+} from '../render';
 
 let phone;
 
@@ -78,6 +86,7 @@ describe('Meal Summary', () => {
     await press('Save');
 
     expect(screen.getByText(/This one has 201/)).toBeVisible();
+    expect(phone.storedMeal().note).toBeNull();
   });
 
   test('a failed save keeps the note for Retry', async () => {
@@ -91,18 +100,25 @@ describe('Meal Summary', () => {
     expect(phone.storedMeal().note).toBe('Soup');
   });
 
-  test('Discard asks first, then deletes the meal and its events', async () => {
+  test('Discard deletes nothing before it is confirmed', async () => {
     await endUsualMeal();
     await press('Discard');
-    expect(phone.rows('meals')).toHaveLength(1);
+    await press('Keep meal');
 
+    expect(phone.rows('meals')).toHaveLength(1);
+  });
+
+  test('a confirmed Discard leaves no trace of the meal', async () => {
+    await endUsualMeal();
+    await press('Discard');
     await press('Discard meal');
+
     expect([
       ...phone.rows('meals'),
       ...phone.rows('chew_events'),
       ...phone.rows('warning_events'),
     ]).toEqual([]);
-    expect(button('Measure')).toBeVisible();
+    expect(measureButton()).toBeVisible();
   });
 
   test('a very short meal can be kept', async () => {
@@ -190,7 +206,7 @@ describe('Meal Detail', () => {
     await press('Delete');
 
     expect(phone.rows('meals')).toEqual([]);
-    expect(button('Measure')).toBeVisible();
+    expect(measureButton()).toBeVisible();
     expect(screen.queryByText(/^Last meal/)).toBeNull();
   });
 
@@ -199,6 +215,6 @@ describe('Meal Detail', () => {
     expect(screen.getByText('This meal is no longer here')).toBeVisible();
 
     await press('Go back');
-    expect(button('Measure')).toBeVisible();
+    expect(measureButton()).toBeVisible();
   });
 });

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { measuringPhone, pairedPhone } from '../phone';
-import { button, happen, openApp, openTab, press } from '../render';
+import {
+  button,
+  happen,
+  measureButton,
+  openApp,
+  openTab,
+  press,
+  pressMeasure,
+  type,
+} from '../render';
 
 let phone;
 const wait = (ms) => happen(() => phone.clock.advance(ms));
@@ -22,7 +31,7 @@ describe('between meals', () => {
   ])('with %j, Measure is disabled and says "%s"', async (settings, words) => {
     await happen(() => phone.setSensor(settings));
 
-    expect(button('Measure')).toBeDisabled();
+    expect(measureButton()).toBeDisabled();
     expect(screen.getByText(words)).toBeVisible();
   });
 
@@ -37,7 +46,7 @@ describe('between meals', () => {
 
   test('a refused start is explained', async () => {
     await phone.setSensor({ refusesWrites: true });
-    await press('Measure');
+    await pressMeasure();
 
     expect(screen.getByText('The sensor did not start')).toBeVisible();
   });
@@ -45,7 +54,7 @@ describe('between meals', () => {
   test('the profile chosen in the sheet gets the next meal', async () => {
     await press(/Switch profile/);
     await press('Ben', 'radio');
-    await press('Measure');
+    await pressMeasure();
 
     expect(phone.storedMeal().profileId).toBe(phone.rows('profiles')[1].id);
   });
@@ -59,9 +68,32 @@ describe('between meals', () => {
     }
   });
 
+  test('a profile added from the sheet becomes the active one', async () => {
+    await press(/Switch profile/);
+    await press('Add a profile');
+    await type('Name', 'Ada');
+    await press('Save');
+
+    expect(button('Ada. Switch profile')).toBeVisible();
+  });
+
+  test('a screen reader cannot reach the screen under a sheet', async () => {
+    await press(/Switch profile/);
+
+    expect(screen.queryByRole('button', { name: 'Measure' })).toBeNull();
+  });
+
+  test('one wearer’s plate tick does not pass to the next', async () => {
+    await press('New plate attached', 'checkbox');
+    await press(/Switch profile/);
+    await press('Ben', 'radio');
+
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
+  });
+
   test('the plate checkbox goes into the meal', async () => {
     await press('New plate attached', 'checkbox');
-    await press('Measure');
+    await pressMeasure();
 
     expect(phone.storedMeal().plateConfirmed).toBe(1);
   });
@@ -210,8 +242,25 @@ describe('during a meal', () => {
     ).toBeVisible();
   });
 
-  test('the idle offer reaches another tab, and with no chew leads to the discard offer', async () => {
+  test('another tab says when the meal was interrupted', async () => {
     await openTab('Stats');
+    await happen(phone.drop);
+    await wait(60_000);
+
+    expect(button(/^Meal interrupted/)).toBeVisible();
+  });
+
+  test('the idle offer on another screen leads to the summary', async () => {
+    await happen(() => phone.chewEvery(1000, 40));
+    await openTab('Settings');
+    await press(/^About/);
+    await wait(600_000);
+    await press('End at last chew');
+
+    expect(screen.getByLabelText('Duration: 0:40')).toBeVisible();
+  });
+
+  test('the idle offer with no chew at all leads to the discard offer', async () => {
     await wait(600_000);
     await press('End at last chew');
 

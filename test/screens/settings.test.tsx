@@ -11,10 +11,16 @@ beforeEach(async () => {
   await openApp(phone, '/settings');
 });
 
-test('a profile can be added and made active', async () => {
+test('a profile can be added', async () => {
   await press(/^Add a profile/);
   await type('Name', 'Ben');
   await press('Save');
+
+  expect(button('Ben')).toBeVisible();
+});
+
+test('a profile can be made active', async () => {
+  await happen(() => phone.addProfile('Ben'));
   await press('Ben');
   await press(/^Set as active/);
   await press('Back');
@@ -122,11 +128,18 @@ test('Delete all data returns to onboarding', async () => {
   ).toEqual([]);
 });
 
-test('what a running meal stands on is unavailable, with the reason', async () => {
-  await happen(phone.startMeal);
-  expect(button('Forget device, Not during a meal')).toBeDisabled();
-  expect(button('Delete all data, Not during a meal')).toBeDisabled();
+test.each(['Forget device', 'Delete all data'])(
+  'during a meal, %s is unavailable and says why',
+  async (action) => {
+    await happen(phone.startMeal);
 
+    expect(button(`${action}, Not during a meal`)).toBeDisabled();
+  },
+);
+
+test('during a meal, its profile cannot be deleted', async () => {
+  await happen(phone.startMeal);
   await press('Mia, Active');
+
   expect(button('Delete profile, Not during a meal')).toBeDisabled();
 });

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createLaunchStore } from '@/store/launch-store';
 import { measuringPhone, pairedPhone } from '../phone';
-import { button, happen, openApp, openTab, press } from '../render';
+import {
+  button,
+  happen,
+  measureButton,
+  openApp,
+  openTab,
+  press,
+} from '../render';
 
 async function reopenApp(phone) {
   await phone.kill();
@@ -34,7 +41,7 @@ test('an unknown link says so, and leads back', async () => {
   await openApp(await pairedPhone(), '/nowhere');
   await press('Go back');
 
-  expect(button('Measure')).toBeVisible();
+  expect(measureButton()).toBeVisible();
 });
 
 test('a meal goes on counting while a screen has crashed', async () => {

@@ -15,6 +15,7 @@ import { TempleDrawing } from '../drawings/sensor-drawings';
 import { Figure } from '../figures';
 import { Group, PageTitle } from '../headings';
 import { layout } from '../layout';
+import { REFUSALS } from '../measure/idle-banners';
 import { ObstacleBanner } from '../measure/obstacle-banner';
 import { Page } from '../page';
 import { PillButton } from '../pill-button';
@@ -29,7 +30,7 @@ const OPENINGS = {
   },
   tooFewChews: {
     title: 'Some chews were missed',
-    below: 'Fewer than ten came through in 30 seconds.',
+    below: `Too few came through in ${SIGNAL_LIMITS.check.withinMs / 1000} seconds.`,
   },
   tooWeak: {
     title: 'The signal is very weak',
@@ -43,10 +44,7 @@ const OPENINGS = {
     title: 'The check stopped',
     below: 'The connection to the sensor was lost.',
   },
-  refused: {
-    title: 'The sensor did not start',
-    below: 'Switch it off and on, then try again.',
-  },
+  refused: REFUSALS.start,
 };
 
 function PlacementHelp() {

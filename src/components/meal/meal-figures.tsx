@@ -3,19 +3,15 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import {
-  formatLength,
-  formatNumber,
-  formatStopwatch,
-  NO_VALUE,
-} from '@/lib/format';
+import { formatLength, formatNumber, formatStopwatch } from '@/lib/format';
 import { chewsPerMinute, targetGaps, type Meal } from '@/lib/meal';
 import { shownReading } from '@/lib/strength';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/paper-theme';
-import { Figure, FigureGrid, Rule } from '../figures';
+import { Figure, FigureGrid } from '../figures';
 import { layout } from '../layout';
 import { Rail } from '../rail';
+import { Rule } from '../rule';
 import { Words } from '../words';
 
 interface Verdict {
@@ -29,7 +25,7 @@ function verdict(
   missed: string,
   icon: LucideIcon,
 ): Verdict {
-  if (gap === null) return { text: NO_VALUE, tone: 'quiet' };
+  if (gap === null) return { text: 'Not measured', tone: 'quiet' };
   if (gap === 0) return { text: 'Reached', tone: 'gentle', icon: CircleCheck };
   return { text: missed, tone: 'firm', icon };
 }

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { useMealReport } from '@/hooks/meal-queries';
 import type { MealReport } from '@/store/meal-log';
 import { BackBar } from '../back-bar';
-import { WhenRead } from '../failures';
+import { ReadFailure, Reading } from '../failures';
 import { Page } from '../page';
 import { DeadEnd } from '../shell/dead-end';
 
@@ -27,7 +27,7 @@ export function MealRoute({ page: MealPage }: MealRouteProps) {
   }
   return (
     <Page header={<BackBar />}>
-      <WhenRead query={query}>{() => null}</WhenRead>
+      {query.isError ? <ReadFailure onRetry={query.refetch} /> : <Reading />}
     </Page>
   );
 }

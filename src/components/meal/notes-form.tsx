@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSavedForm } from '@/hooks/use-saved-form';
 import { useStores } from '@/hooks/use-stores';
 import { MEAL_TYPES, type Meal, type MealType } from '@/lib/meal';
-import { NOTE_LIMIT, noteProblem } from '@/lib/typed-input';
+import { NOTE_LIMIT, noteProblem, tidy } from '@/lib/typed-input';
 import { LinkRow, RadioRow } from '../disc-row';
 import { Sheet } from '../sheet';
 import { TextField } from '../text-field';
@@ -23,8 +23,15 @@ export function useNotesForm(meal: Meal) {
   const { log } = useStores();
   return useSavedForm<TypedNotes>(
     { mealType: meal.mealType, note: meal.note ?? '' },
-    ({ mealType, note }) =>
-      log.saveNotes(meal.id, { mealType, note: note.trim() || null }),
+    async (typed) => {
+      const notes = {
+        mealType: typed.mealType,
+        note: tidy(typed.note) || null,
+      };
+      // With nothing to add, Save leaves even on a full disk.
+      if (notes.mealType === meal.mealType && notes.note === meal.note) return;
+      await log.saveNotes(meal.id, notes);
+    },
   );
 }
 

@@ -29,7 +29,9 @@ export function SummaryPage({ report }: { report: MealReport }) {
   const { meal } = report;
   const { log } = useStores();
   const { control, saving } = useNotesForm(meal);
-  const discarding = useConfirmed(() => log.remove(meal.id), isTooShort(meal));
+  const discarding = useConfirmed(() => log.remove(meal.id), {
+    askAtOnce: isTooShort(meal),
+  });
   const question = isTooShort(meal)
     ? {
         title: 'That was a very short meal',

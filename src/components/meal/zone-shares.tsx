@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { zoneShares, ZONES, type ZoneFigures } from '@/lib/strength';
 import { usePalette } from '@/theme/paper-theme';
 import { RADIUS } from '@/theme/space';
-import { Rule } from '../figures';
 import { Group } from '../headings';
 import { layout } from '../layout';
+import { Rule } from '../rule';
 import { ZONE_NAMES } from '../strength-words';
 import { Words } from '../words';
 

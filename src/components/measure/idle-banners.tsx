@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useStore } from 'zustand';
-import { useStores } from '@/hooks/use-stores';
+import { useJustEnded, useStores } from '@/hooks/use-stores';
 import { ALERT_WORDS } from '@/store/alert-store';
 import { Banner } from '../banner';
 import { NOT_SAVED_YET } from './meal-messages';
 
-const REFUSALS = {
+export const REFUSALS = {
   start: {
     title: 'The sensor did not start',
     detail: 'Switch it off and on, then try again.',
@@ -22,27 +22,26 @@ const REFUSALS = {
   },
 };
 
-const INTERRUPTIONS = {
-  linkLost: ALERT_WORDS.interruption.detail,
-  appClosed: 'Chewell was closed during the meal.',
-};
-
 function Interruption() {
   const { log } = useStores();
-  const { justEnded } = useStore(log);
-  if (justEnded?.cause !== 'linkLost' && justEnded?.cause !== 'appClosed')
-    return null;
+  const justEnded = useJustEnded();
+  if (justEnded?.status !== 'interrupted') return null;
 
+  const cause =
+    justEnded.cause === 'appClosed'
+      ? 'Chewell was closed during the meal.'
+      : ALERT_WORDS.interruption.detail;
   const view = () => {
     log.acknowledgeEnded();
     router.navigate(`/meal/${justEnded.id}`);
   };
   return (
     <Banner
+      announced
       tone="firm"
       icon={Unlink}
       title={ALERT_WORDS.interruption.title}
-      detail={`${INTERRUPTIONS[justEnded.cause]} Your chews up to then are saved.`}
+      detail={`${cause} Your chews up to then are saved.`}
       actions={[
         { label: 'View meal', onPress: view },
         { label: 'Dismiss', onPress: log.acknowledgeEnded },
@@ -53,24 +52,29 @@ function Interruption() {
 
 /** What went wrong with the last meal or command. */
 export function IdleBanners() {
-  const { sensor, saving, live } = useStores();
+  const { sensor, saveQueue, live } = useStores();
   const startFailed = useStore(live, (state) => state.startFailed);
   const refused = useStore(sensor, (state) =>
     startFailed ? 'start' : state.refused,
   );
-  const { failing } = useStore(saving);
+  const { failing } = useStore(saveQueue);
   return (
     <>
       {failing && (
         <Banner
           {...NOT_SAVED_YET}
           detail="Your last meal is waiting. Free some space on the phone, and do not close Chewell."
-          actions={[{ label: 'Retry', onPress: saving.retryNow }]}
+          actions={[{ label: 'Retry', onPress: saveQueue.retryNow }]}
         />
       )}
       <Interruption />
       {refused && (
-        <Banner tone="tooStrong" icon={CircleAlert} {...REFUSALS[refused]} />
+        <Banner
+          announced
+          tone="tooStrong"
+          icon={CircleAlert}
+          {...REFUSALS[refused]}
+        />
       )}
     </>
   );

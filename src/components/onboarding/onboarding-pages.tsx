@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '@/hooks/navigation';
+import { useStores } from '@/hooks/use-stores';
 import { useTextRoom } from '@/hooks/use-text-room';
 import { SPACE } from '@/theme/space';
 import {
@@ -8,7 +9,7 @@ import {
   ChargingDrawing,
   TempleDrawing,
 } from '../drawings/sensor-drawings';
-import { WriteFailure } from '../failures';
+import { SaveButton } from '../form-page';
 import { PageTitle } from '../headings';
 import { Page } from '../page';
 import { PillButton } from '../pill-button';
@@ -52,7 +53,7 @@ function Lesson({ drawing: Picture, ...words }: (typeof LESSONS)[number]) {
 export function OnboardingPages() {
   const [step, setStep] = useState(0);
   // Held here, so that typing survives a look back at the lessons.
-  const { control, saving } = useWearerForm(null);
+  const { control, saving } = useWearerForm(useStores().household.add);
   const lesson = LESSONS[step];
   const stepBack = step > 0 ? () => setStep(step - 1) : null;
   useBackButton(stepBack);
@@ -74,14 +75,11 @@ export function OnboardingPages() {
     );
   }
 
-  const footer = (
-    <>
-      <WriteFailure attempt={saving} />
-      <PillButton label="Save profile" onPress={saving.submit} />
-    </>
-  );
   return (
-    <Page header={header} footer={footer}>
+    <Page
+      header={header}
+      footer={<SaveButton label="Save profile" saving={saving} />}
+    >
       <PageTitle
         title="Who will wear it?"
         below="Anyone aged 6 or older. You can add more people later."

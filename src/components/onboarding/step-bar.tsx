@@ -5,6 +5,7 @@ import { SIZE, SPACE } from '@/theme/space';
 import { TABULAR } from '@/theme/type-scale';
 import { layout } from '../layout';
 import { RoundButton } from '../round-button';
+import { TapShield } from '../tap-shield';
 import { Words } from '../words';
 
 interface StepBarProps {
@@ -17,6 +18,7 @@ export function StepBar({ step, steps, onBack }: StepBarProps) {
   const { track, text } = usePalette();
   return (
     <View style={[layout.row, styles.bar]}>
+      <TapShield key={step} />
       {onBack && (
         <View style={styles.back}>
           <RoundButton icon={ArrowLeft} label="Back" onPress={onBack} />

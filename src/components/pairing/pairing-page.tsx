@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { goToMeasure, useGoBack } from '@/hooks/navigation';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStores } from '@/hooks/use-stores';
 import { useTextRoom } from '@/hooks/use-text-room';
 import { formatCount } from '@/lib/format';
@@ -44,6 +45,7 @@ const FAULTS = {
 };
 
 function Tips() {
+  useAnnouncement('No sensor found');
   return (
     <Group label="Things to try">
       <DiscRow icon={Power} title="Charge it and switch it on" />
@@ -100,6 +102,12 @@ export function PairingPage() {
 
   const running = scan === 'running';
   const foundNothing = scan === 'finished' && nearby.length === 0;
+  const progress = running ? 1 - (secondsLeft - 1) / SCAN_SECONDS : 0;
+  const picture = foundNothing ? (
+    <SearchDrawing size={size} />
+  ) : (
+    <ScanRing size={size} progress={progress} />
+  );
   const retry = scan === 'finished' && connectingTo === null && (
     <PillButton
       label={foundNothing ? 'Try again' : 'Search again'}
@@ -113,19 +121,16 @@ export function PairingPage() {
         title={foundNothing ? 'No sensor found' : 'Find your sensor'}
         below="Switch it on and hold it near the phone."
       />
-      {fault && (
-        <Banner tone="tooStrong" icon={CircleAlert} {...FAULTS[fault]} />
+      {fault ? (
+        <Banner
+          announced
+          tone="tooStrong"
+          icon={CircleAlert}
+          {...FAULTS[fault]}
+        />
+      ) : (
+        <View style={layout.centered}>{picture}</View>
       )}
-      <View style={layout.centered}>
-        {foundNothing ? (
-          <SearchDrawing size={size} />
-        ) : (
-          <ScanRing
-            size={size}
-            progress={running ? 1 - (secondsLeft - 1) / SCAN_SECONDS : 0}
-          />
-        )}
-      </View>
       {foundNothing ? (
         <Tips />
       ) : (

@@ -43,7 +43,10 @@ function Activation({ profile }: { profile: Profile }) {
 
 export function EditProfilePage({ profile }: { profile: Profile }) {
   const { household } = useStores();
-  const { control, saving } = useWearerForm(profile);
+  const { control, saving } = useWearerForm(
+    (details) => household.edit(profile.id, details),
+    profile,
+  );
   const mealCount = useMealCount(profile.id);
   const isActive = useActiveProfile()?.id === profile.id;
   // Only the active profile can have a meal running.

@@ -33,7 +33,7 @@ function ProfileSheet({ onClose }: { onClose: () => void }) {
 
   function addProfile() {
     onClose();
-    router.navigate('/profile/new');
+    router.navigate('/profile/new?eating=yes');
   }
 
   return (

@@ -1,13 +1,18 @@
 import { useController, type Control } from 'react-hook-form';
 import { useSavedForm } from '@/hooks/use-saved-form';
-import { useStores, useToday } from '@/hooks/use-stores';
+import { useToday } from '@/hooks/use-stores';
 import { yearOf } from '@/lib/calendar';
-import { PROFILE_DEFAULTS, type Profile } from '@/lib/profile';
+import {
+  PROFILE_DEFAULTS,
+  type Profile,
+  type WearerDetails,
+} from '@/lib/profile';
 import type { WarningLevel } from '@/lib/strength';
 import {
   birthYearProblem,
   nameProblem,
   parseWholeNumber,
+  tidy,
 } from '@/lib/typed-input';
 import { Group } from '../headings';
 import { TextField } from '../text-field';
@@ -19,25 +24,22 @@ interface TypedWearer {
   warningLevel: WarningLevel;
 }
 
-/** Edits `profile`, or adds one if that is null. */
-export function useWearerForm(profile: Profile | null) {
-  const { household } = useStores();
+export function useWearerForm(
+  save: (details: WearerDetails) => Promise<unknown>,
+  profile?: Profile,
+) {
   return useSavedForm<TypedWearer>(
     {
       name: profile?.name ?? '',
       birthYear: String(profile?.birthYear ?? ''),
       warningLevel: (profile ?? PROFILE_DEFAULTS).warningLevel,
     },
-    ({ name, birthYear, warningLevel }) => {
-      const details = {
-        name: name.trim(),
+    ({ name, birthYear, warningLevel }) =>
+      save({
+        name: tidy(name),
         birthYear: parseWholeNumber(birthYear),
         warningLevel,
-      };
-      return profile
-        ? household.edit(profile.id, details)
-        : household.add(details);
-    },
+      }),
   );
 }
 

@@ -30,7 +30,8 @@ export function StoresProvider({
       stores.log.onChange(({ deletedId }) => {
         // A deleted meal's own screen keeps its content while it slides away.
         void queries.invalidateQueries({
-          predicate: ({ queryKey }) => !queryKey.includes(deletedId),
+          predicate: ({ queryKey: [kind, id] }) =>
+            !(kind === 'report' && id === deletedId),
         });
       }),
     [stores, queries],

@@ -8,8 +8,9 @@ import { TouchableRipple } from 'react-native-paper';
 import { usePalette } from '@/theme/paper-theme';
 import { RADIUS, SIZE, SPACE } from '@/theme/space';
 import { layout } from '../layout';
+import { tabAccess } from '../tab-access';
 import { Words } from '../words';
-import { RunningMealStrip } from './running-meal-strip';
+import { MealStrip } from './meal-strip';
 
 export const TABS = [
   { name: 'index', label: 'Measure', icon: Activity },
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ backgroundColor: palette.page, paddingBottom: insets.bottom }}
     >
       {current !== 'index' && (
-        <RunningMealStrip onPress={() => navigation.navigate('index')} />
+        <MealStrip onPress={() => navigation.navigate('index')} />
       )}
       <View role="tablist" style={[styles.tabs, { borderColor: palette.rule }]}>
         {TABS.map(({ name, label, icon: Icon }) => {
@@ -34,9 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <TouchableRipple
               key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
+              {...tabAccess(label, selected)}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >

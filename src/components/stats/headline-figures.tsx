@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { formatNumber } from '@/lib/format';
 import { figureChange, type FigureName, type PeriodStats } from '@/lib/stats';
 import { usePalette } from '@/theme/paper-theme';
-import { Figure, FigureGrid, Rule } from '../figures';
+import { Figure, FigureGrid } from '../figures';
 import { layout } from '../layout';
+import { Rule } from '../rule';
 import { Words } from '../words';
 import { FIGURE_WORDS } from './figure-words';
 

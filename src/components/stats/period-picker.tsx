@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useToday } from '@/hooks/use-stores';
 import { comparisonWords, periodTitle } from '@/lib/period-words';
@@ -16,6 +16,7 @@ import { usePalette } from '@/theme/paper-theme';
 import { RADIUS, SIZE, SPACE } from '@/theme/space';
 import { layout } from '../layout';
 import { RoundButton } from '../round-button';
+import { tabAccess } from '../tab-access';
 import { Words } from '../words';
 
 const KIND_NAMES = { day: 'Day', week: 'Week', month: 'Month' };
@@ -32,9 +33,7 @@ export function KindSwitch({ value, onChange }: KindSwitchProps) {
       {PERIOD_KINDS.map((kind) => (
         <TouchableRipple
           key={kind}
-          role="tab"
-          aria-label={KIND_NAMES[kind]}
-          aria-selected={kind === value}
+          {...tabAccess(KIND_NAMES[kind], kind === value)}
           borderless
           onPress={() => onChange(kind)}
           style={styles.segment}
@@ -67,15 +66,21 @@ interface PeriodStepperProps {
 
 export function PeriodStepper({ period, onChange }: PeriodStepperProps) {
   const today = useToday();
+
+  function stepTo(next: Period) {
+    AccessibilityInfo.announceForAccessibility(periodTitle(next, today));
+    onChange(next);
+  }
+
   return (
     <View style={layout.tightRow}>
       <RoundButton
         icon={ChevronLeft}
         label={`Previous ${period.kind}`}
         tinted
-        onPress={() => onChange(periodBefore(period))}
+        onPress={() => stepTo(periodBefore(period))}
       />
-      <View accessible aria-live="polite" style={layout.fill}>
+      <View accessible style={layout.fill}>
         <Words variant="bodyStrong" centered>
           {periodTitle(period, today)}
         </Words>
@@ -88,7 +93,7 @@ export function PeriodStepper({ period, onChange }: PeriodStepperProps) {
         label={`Next ${period.kind}`}
         tinted
         disabled={includesDay(period, today)}
-        onPress={() => onChange(periodAfter(period))}
+        onPress={() => stepTo(periodAfter(period))}
       />
     </View>
   );

@@ -14,8 +14,8 @@ import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/paper-theme';
 import { Bars } from '../charts/bars';
 import { Plot } from '../charts/plot';
-import { Rule } from '../figures';
 import { Group } from '../headings';
+import { Rule } from '../rule';
 import { FIGURE_WORDS } from './figure-words';
 
 const MOST_TIME_LABELS = 4;

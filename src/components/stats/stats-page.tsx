@@ -7,6 +7,7 @@ import { useActiveProfile, useStores, useToday } from '@/hooks/use-stores';
 import type { Day } from '@/lib/calendar';
 import {
   includesDay,
+  isJustDay,
   periodAround,
   type Period,
   type PeriodKind,
@@ -16,12 +17,12 @@ import { periodStats } from '@/lib/stats';
 import { SPACE } from '@/theme/space';
 import { BarsDrawing } from '../drawings/table-drawings';
 import { WhenRead } from '../failures';
-import { Rule } from '../figures';
 import { PageTitle } from '../headings';
 import { layout } from '../layout';
 import { Page } from '../page';
 import { PicturedMessage } from '../pictured-message';
 import { PillButton } from '../pill-button';
+import { Rule } from '../rule';
 import { HeadlineFigures } from './headline-figures';
 import { KindSwitch, PeriodStepper } from './period-picker';
 import { StatsCharts } from './stats-charts';
@@ -45,7 +46,7 @@ function PeriodReport({
 }) {
   const day = useToday();
   // Only today's comparison moves with the minute.
-  const followsMinute = period.kind === 'day' && period.first === day;
+  const followsMinute = isJustDay(period, day);
   const minuteOfDay = useStore(useStores().today, (now) =>
     followsMinute ? now.minuteOfDay : 0,
   );

@@ -43,7 +43,11 @@ function editableValues(profile: Profile) {
 }
 
 /** The first profile also ends onboarding, so neither is stored alone. */
-export function insertProfile(db: Database, profile: Profile) {
+export function insertProfile(
+  db: Database,
+  profile: Profile,
+  activeProfileId: string,
+) {
   return db.transaction([
     [
       `INSERT INTO profiles (name, birthYear, warningLevel, vibrate,
@@ -51,8 +55,10 @@ export function insertProfile(db: Database, profile: Profile) {
        VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
       [...editableValues(profile), profile.id, profile.createdAt],
     ],
-    [ACTIVATE_OLDEST_IF_NONE, []],
-    ['UPDATE app_settings SET onboardingDone = 1', []],
+    [
+      'UPDATE app_settings SET activeProfileId = ?, onboardingDone = 1',
+      [activeProfileId],
+    ],
   ]);
 }
 

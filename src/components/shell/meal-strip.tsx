@@ -1,9 +1,12 @@
 import Activity from 'lucide-react-native/icons/activity';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useLiveMeal } from '@/hooks/use-live-meal';
+import { useJustEnded } from '@/hooks/use-stores';
 import { formatCount, formatStopwatch } from '@/lib/format';
 import { progressOf, type LiveMeal } from '@/lib/live-meal';
 import { reconnectSecondsLeft } from '@/lib/live-readings';
@@ -13,29 +16,45 @@ import { TABULAR } from '@/theme/type-scale';
 import { layout } from '../layout';
 import { Words } from '../words';
 
+const ENDED = {
+  completed: {
+    tone: 'gentle',
+    icon: Check,
+    state: 'Meal ended',
+    detail: 'Saved',
+  },
+  interrupted: {
+    tone: 'firm',
+    icon: Unlink,
+    state: 'Meal interrupted',
+    detail: 'Saved',
+  },
+} as const;
+
 function describe(meal: LiveMeal) {
   const { status, activeSeconds } = progressOf(meal);
-  const figures = `${formatStopwatch(activeSeconds)} · ${formatCount(meal.tally.totalChews, 'chew')}`;
+  const detail = `${formatStopwatch(activeSeconds)} · ${formatCount(meal.tally.totalChews, 'chew')}`;
   if (status === 'measuring') {
     return {
       tone: 'gentle',
       icon: Activity,
       state: 'Meal running',
-      figures,
+      detail,
     } as const;
   }
   const secondsLeft = reconnectSecondsLeft(meal);
   const state =
     secondsLeft === null ? 'Meal paused' : `Reconnecting, ${secondsLeft} s`;
-  return { tone: 'firm', icon: Pause, state, figures } as const;
+  return { tone: 'firm', icon: Pause, state, detail } as const;
 }
 
-export function RunningMealStrip({ onPress }: { onPress: () => void }) {
+export function MealStrip({ onPress }: { onPress: () => void }) {
   const palette = usePalette();
-  const meal = useLiveMeal(describe);
+  const ended = useJustEnded();
+  const meal = useLiveMeal(describe) ?? (ended && ENDED[ended.status]);
   if (!meal) return null;
 
-  const { tone, icon: Icon, state, figures } = meal;
+  const { tone, icon: Icon, state, detail } = meal;
   return (
     <TouchableRipple
       role="button"
@@ -50,7 +69,7 @@ export function RunningMealStrip({ onPress }: { onPress: () => void }) {
             {state}
           </Words>
           <Words variant="detail" tone={tone} style={TABULAR}>
-            {figures}
+            {detail}
           </Words>
         </View>
         <ChevronRight size={SIZE.icon} color={palette[tone].text} />
