@@ -15,7 +15,7 @@ export const NEAR_SENSOR = {
 };
 const FAR_SENSOR = { id: 'sim-91c7', name: 'Chew sensor 91C7', rssi: -86 };
 
-export interface SimulatorSettings {
+interface SimulatorSettings {
   chewsByItself: boolean;
   inRange: boolean;
   refusesWrites: boolean;
@@ -34,7 +34,7 @@ function createAppListeners() {
 }
 
 /** A sensor and the phone's radio. Change its settings with `setState`. */
-export function createSimulator(clock: Clock, chewsByItself: boolean) {
+export function createSimulator(clock: Clock, { chewsByItself = false } = {}) {
   const settings = createStore<SimulatorSettings>(() => ({
     chewsByItself,
     inRange: true,

@@ -4,8 +4,6 @@ import type { SqlConnection, SqlValue } from '@/services/storage/database';
 /** `unconfirmed` writes take effect, and still report a failure. */
 type WriteMode = 'working' | 'failing' | 'unconfirmed';
 
-export type MemoryDisk = Awaited<ReturnType<typeof createMemoryDisk>>;
-
 /** Real SQLite in memory, which outlives the app that opens it. */
 export async function createMemoryDisk() {
   const sqlite = new (await initSqlJs()).Database();

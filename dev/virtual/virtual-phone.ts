@@ -14,13 +14,11 @@ export const VIRTUAL_START = Date.parse('2027-01-07T12:00:00Z');
 
 const doNothing = () => Promise.resolve();
 
-export type VirtualPhone = Awaited<ReturnType<typeof createVirtualPhone>>;
-
 /** Runs the real stores and SQL in Node, for replay, the benchmark and tests. */
 export async function createVirtualPhone(standIns: Partial<Services> = {}) {
   const clock = createVirtualClock(VIRTUAL_START);
   const disk = await createMemoryDisk();
-  const sensor = createSimulator(clock, false);
+  const sensor = createSimulator(clock);
   let presenceListeners = createListeners<boolean>();
   let inFront = true;
 

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { RADIUS, SPACE } from '@/theme/space';
@@ -41,16 +41,16 @@ export function Question({
             <Words variant="heading" role="heading">
               {title}
             </Words>
-            <Words tone="quiet" style={styles.detail}>
-              {detail}
-            </Words>
+            <Words tone="quiet">{detail}</Words>
+          </ScrollView>
+          <View style={[styles.content, styles.answers]}>
             <PillButton
               label={yes}
               variant={destructive ? 'destructive' : 'solid'}
               onPress={onYes}
             />
             <PillButton label={no} variant="outline" onPress={onNo} />
-          </ScrollView>
+          </View>
         </Dialog>
       </Portal>
       <TapShield />
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     marginVertical: 0,
     borderRadius: RADIUS.sheet,
   },
-  content: { gap: SPACE.tight, padding: SPACE.section, paddingTop: 0 },
-  detail: { paddingBottom: SPACE.gap },
+  content: { gap: SPACE.tight, paddingHorizontal: SPACE.section },
+  answers: { paddingTop: SPACE.side, paddingBottom: SPACE.section },
 });

@@ -207,5 +207,6 @@ export function createMealStore({
     acceptIdleEnd,
     declineIdleEnd: () => apply(rules.declineIdleEnd),
     confirmPlate: (plateConfirmed: boolean) => set({ plateConfirmed }),
+    noteNewWearer: () => set({ plateConfirmed: false, startFailed: false }),
   };
 }

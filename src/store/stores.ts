@@ -46,8 +46,7 @@ export async function createStores(services: Services, db: Database) {
   stayAwakeForMeals(services, live, saveQueue);
 
   household.subscribe((now, before) => {
-    if (now.activeProfileId !== before.activeProfileId)
-      live.confirmPlate(false);
+    if (now.activeProfileId !== before.activeProfileId) live.noteNewWearer();
 
     const deleted = before.profiles.filter(({ id }) => !findProfile(now, id));
     for (const { id } of deleted) {

@@ -22,7 +22,7 @@ const WORDS = {
   maxChewsPerMin: {
     title: 'Pace',
     below:
-      'Above this pace, Chewell says “Slow down”. Steady chewing is often 70 to 110 a minute; rests between bites bring it down.',
+      'Above this pace, Chewell says “Slow down”. Rests between bites bring it down.',
     unit: 'Chews a minute',
   },
 };
