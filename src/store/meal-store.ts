@@ -72,7 +72,7 @@ export function createMealStore({
     if (await sensor.startChews()) {
       begin(profile, device);
     } else {
-      // A start that was never answered may still have taken effect.
+      // This also sends a stop: an unanswered start may have taken effect.
       letGo();
       set({ starting: false, startFailed: true });
     }
@@ -165,8 +165,9 @@ export function createMealStore({
   }
 
   function followLink() {
-    if (sensor.getState().connection !== 'connected')
+    if (sensor.getState().connection !== 'connected') {
       return apply(rules.loseLink);
+    }
     apply(rules.regainLink);
     early.splice(0).forEach(takePacket);
   }
