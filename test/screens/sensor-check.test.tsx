@@ -56,3 +56,13 @@ test('going back stops the sensor', async () => {
 
   expect(write.mock.calls).toEqual([['stop']]);
 });
+
+test('a refused start says what to do next', async () => {
+  await sendChews(10, 5);
+  await phone.setSensor({ refusesWrites: true });
+  await press('Try again');
+
+  expect(
+    screen.getByText('Switch it off and on, then try again.'),
+  ).toBeVisible();
+});

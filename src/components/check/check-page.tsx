@@ -25,24 +25,24 @@ import { CheckPassed } from './check-passed';
 const OPENINGS = {
   first: {
     title: 'Check the sensor',
-    below:
+    detail:
       'Take a bite and chew ten times, as easily as you usually do. This is not saved as a meal.',
   },
   tooFewChews: {
     title: 'Some chews were missed',
-    below: `Too few came through in ${SIGNAL_LIMITS.check.withinMs / 1000} seconds.`,
+    detail: `Too few came through in ${SIGNAL_LIMITS.check.withinMs / 1000} seconds.`,
   },
   tooWeak: {
     title: 'The signal is very weak',
-    below: 'The plate may be beside the chewing muscle.',
+    detail: 'The plate may be beside the chewing muscle.',
   },
   saturated: {
     title: 'The signal is off the scale',
-    below: 'The plate may be loose.',
+    detail: 'The plate may be loose.',
   },
   linkLost: {
     title: 'The check stopped',
-    below: 'The connection to the sensor was lost.',
+    detail: 'The connection to the sensor was lost.',
   },
   refused: REFUSALS.start,
 };
@@ -101,6 +101,7 @@ export function CheckPage({ profile }: { profile: Profile }) {
     );
   }
 
+  const { title, detail } = failure ?? OPENINGS.first;
   const start = (
     <PillButton
       label={failure ? 'Try again' : 'Start the check'}
@@ -110,7 +111,7 @@ export function CheckPage({ profile }: { profile: Profile }) {
   );
   return (
     <Page header={<BackBar />} footer={start}>
-      <PageTitle above={profile.name} {...(failure ?? OPENINGS.first)} />
+      <PageTitle above={profile.name} title={title} below={detail} />
       {obstacle ? (
         <ObstacleBanner obstacle={obstacle} />
       ) : (
