@@ -47,7 +47,6 @@ export function HistoryList({ profile }: { profile: Profile }) {
   return (
     <SafePage inTabs>
       <SectionList
-        testID="history"
         // After a failed refresh the old rows may show a meal that is gone.
         sections={history.isRefetchError ? [] : byDay(history.data ?? [])}
         keyExtractor={(meal) => meal.id}

@@ -1,7 +1,5 @@
 import { useGoBack } from '@/hooks/navigation';
-import { SearchDrawing } from '../drawings/table-drawings';
-import { Page } from '../page';
-import { PicturedMessage } from '../pictured-message';
+import { TroublePage } from './trouble-page';
 
 interface DeadEndProps {
   title: string;
@@ -12,13 +10,10 @@ interface DeadEndProps {
 export function DeadEnd({ title, detail }: DeadEndProps) {
   const goBack = useGoBack();
   return (
-    <Page>
-      <PicturedMessage
-        drawing={SearchDrawing}
-        title={title}
-        detail={detail}
-        action={{ label: 'Go back', onPress: goBack }}
-      />
-    </Page>
+    <TroublePage
+      title={title}
+      detail={detail}
+      action={{ label: 'Go back', onPress: goBack }}
+    />
   );
 }

@@ -1,6 +1,4 @@
-import { SearchDrawing } from '../drawings/table-drawings';
-import { Page } from '../page';
-import { PicturedMessage } from '../pictured-message';
+import { TroublePage } from './trouble-page';
 
 const ADVICE = {
   unreadable:
@@ -16,13 +14,10 @@ interface LaunchFailureProps {
 
 export function LaunchFailure({ fault, onRetry }: LaunchFailureProps) {
   return (
-    <Page>
-      <PicturedMessage
-        drawing={SearchDrawing}
-        title="Your meals could not be opened"
-        detail={ADVICE[fault]}
-        action={{ label: 'Retry', onPress: onRetry }}
-      />
-    </Page>
+    <TroublePage
+      title="Your meals could not be opened"
+      detail={ADVICE[fault]}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
   );
 }

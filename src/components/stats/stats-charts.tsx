@@ -52,7 +52,21 @@ function axisOf({ kind, columns }: Columns) {
   }
 }
 
-interface FigureChartProps extends Columns {
+/** Places and names the columns once, for all four charts. */
+function layOut({ kind, columns }: Columns) {
+  const { label, every } = axisOf({ kind, columns });
+  const placed = columns.map((column, index) => ({
+    ...column,
+    x: (index + 0.5) / columns.length,
+    when: columnName(column),
+  }));
+  const xLabels = placed
+    .filter((_, index) => index % every === 0)
+    .map((column) => ({ x: column.x, text: label(column) }));
+  return { placed, xLabels };
+}
+
+interface FigureChartProps extends ReturnType<typeof layOut> {
   title: string;
   name: FigureName;
   color: string;
@@ -67,26 +81,21 @@ function FigureChart({
   color,
   per = 1,
   target,
-  kind,
-  columns,
+  placed,
+  xLabels,
 }: FigureChartProps) {
-  const axis = axisOf({ kind, columns });
-  const bars = columns.map((column, index) => {
-    const figure = column.figures[name];
+  const bars = placed.map(({ x, when, figures }) => {
+    const figure = figures[name];
     return {
-      x: (index + 0.5) / columns.length,
+      x,
       value: figure === null ? null : figure / per,
-      label: axis.label(column),
-      text: `${columnName(column)}: ${FIGURE_WORDS[name].format(figure)}`,
+      text: `${when}: ${FIGURE_WORDS[name].format(figure)}`,
     };
   });
   const drawn = bars.filter((bar) => bar.value !== null);
   const [highest] = [...drawn].sort((a, b) => (b.value ?? 0) - (a.value ?? 0));
   const aboveTarget = (target?.value ?? 0) * 1.2;
   const ticks = roundTicks(Math.max(highest?.value ?? 0, aboveTarget));
-  const xLabels = bars
-    .filter((_, index) => index % axis.every === 0)
-    .map(({ x, label }) => ({ x, text: label }));
   const summary = highest
     ? `${title}, ${formatCount(drawn.length, 'bar')}. Highest is ${highest.text}.`
     : `${title}: no value.`;
@@ -120,10 +129,12 @@ function FigureChart({
 
 export function StatsCharts({
   profile,
-  ...shared
+  kind,
+  columns,
 }: Columns & { profile: Profile }) {
   const palette = usePalette();
-  const perMeal = shared.kind === 'day';
+  const shared = layOut({ kind, columns });
+  const perMeal = kind === 'day';
   const minutes = profile.minMealMinutes;
   const threshold = THRESHOLDS[profile.warningLevel];
   return (

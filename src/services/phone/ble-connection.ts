@@ -3,6 +3,7 @@ import { Buffer } from 'buffer';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
 import { createListeners } from '@/lib/listeners';
 import { encodeCommand, type Command } from '@/lib/packets';
+import { tidy } from '@/lib/typed-input';
 import type { Clock } from '../clock';
 import {
   CHEW_SERVICE,
@@ -72,7 +73,7 @@ export function createBleConnection(manager: () => BleManager, clock: Clock) {
     // A sensor without this service still works.
     const answer = await within(ANSWER_TIMEOUT_MS, read).catch(() => null);
     const text = Buffer.from(answer?.value ?? '', 'base64').toString();
-    return text.replaceAll('\0', '').trim() || null;
+    return tidy(text) || null;
   }
 
   function listen(connection: Connection) {
